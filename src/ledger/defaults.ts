@@ -1,0 +1,17 @@
+import type {FilterState, LedgerDocuments, Settings} from './types';
+
+export const EMPTY_FILTER: FilterState = {raceTypes: [], venueIds: []};
+
+export const DEFAULT_SETTINGS: Settings = {
+  currencyLabel: '¥',
+  lastExportAt: null,
+  language: 'system',
+  appearance: 'system',
+  weekStart: 'sunday',
+};
+
+export const DEFAULT_DOCUMENTS: LedgerDocuments = {
+  venues: [],
+  settings: DEFAULT_SETTINGS,
+  filter: EMPTY_FILTER,
+};
