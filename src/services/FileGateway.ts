@@ -1,8 +1,6 @@
-export interface PickedFile {
-  readonly name: string;
-  readonly byteCount: number;
-  /** Returns up to `byteCount` bytes from `byteOffset` as base64. */
-  readBase64(byteOffset: number, byteCount: number): Promise<string>;
+import type {ImportFile} from '@ledger/ImportFile';
+
+export interface PickedFile extends ImportFile {
   /** Deletes the app's temporary copy. It never rejects. */
   deleteCopy(): Promise<void>;
 }

@@ -1,0 +1,2 @@
+export const BACKUP_FORMAT = 'race-ledger';
+export const BACKUP_VERSION = 1;

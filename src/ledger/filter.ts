@@ -1,0 +1,12 @@
+import {memoizeByIdentity} from './collections';
+import type {Entry, FilterState} from './types';
+
+/** Summaries are cached by the identity of the predicate, so reuse one while its inputs last. */
+export type EntryPredicate = (entry: Entry) => boolean;
+
+export const getFilterPredicate = memoizeByIdentity(
+  ({raceTypes, venueIds}: FilterState): EntryPredicate =>
+    entry =>
+      (raceTypes.length === 0 || raceTypes.includes(entry.raceType)) &&
+      (venueIds.length === 0 || venueIds.includes(entry.venueId)),
+);

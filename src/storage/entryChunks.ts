@@ -1,0 +1,47 @@
+import {splitIntoBatches} from '@ledger/collections';
+import type {Entry} from '@ledger/types';
+
+// Android's SQLite driver cannot read a row above about 2 MB. A full chunk stays below 1 MB.
+const MAX_CHUNK_LENGTH = 500;
+
+/** The functions here keep the identity of each unchanged chunk, so a write can skip it. */
+export type EntryChunks = readonly (readonly Entry[])[];
+
+export function createChunks(entries: readonly Entry[]): EntryChunks {
+  return splitIntoBatches(entries, MAX_CHUNK_LENGTH);
+}
+
+/** Fills the free slots of existing chunks first, so deletions never increase the chunk count. */
+function appendToChunks(chunks: EntryChunks, entries: readonly Entry[]): EntryChunks {
+  let appendedCount = 0;
+  const filledChunks = chunks.map(chunk => {
+    const additions = entries.slice(appendedCount, appendedCount + MAX_CHUNK_LENGTH - chunk.length);
+    appendedCount += additions.length;
+    return additions.length > 0 ? chunk.concat(additions) : chunk;
+  });
+  return filledChunks.concat(createChunks(entries.slice(appendedCount)));
+}
+
+export function upsertIntoChunks(chunks: EntryChunks, entries: readonly Entry[]): EntryChunks {
+  const pendingEntries = new Map(entries.map(entry => [entry.id, entry]));
+  const updatedChunks = chunks.map(chunk => {
+    if (!chunk.some(entry => pendingEntries.has(entry.id))) {
+      return chunk;
+    }
+    return chunk.map(entry => {
+      const replacement = pendingEntries.get(entry.id);
+      pendingEntries.delete(entry.id);
+      return replacement ?? entry;
+    });
+  });
+  return appendToChunks(updatedChunks, Array.from(pendingEntries.values()));
+}
+
+export function removeFromChunks(
+  chunks: EntryChunks,
+  isRemoved: (entry: Entry) => boolean,
+): EntryChunks {
+  return chunks.map(chunk =>
+    chunk.some(isRemoved) ? chunk.filter(entry => !isRemoved(entry)) : chunk,
+  );
+}
