@@ -1,0 +1,24 @@
+import {AppRegistry} from 'react-native';
+import {App} from '../App';
+import {createPreviewServices} from './previewServices';
+import {loadFonts} from './page/fonts';
+import {trackSafeAreaInsets} from './page/safeAreaInsets';
+
+const APP_KEY = 'Homestretch';
+
+async function startPreview(): Promise<void> {
+  const query = new URLSearchParams(location.search);
+  trackSafeAreaInsets(query);
+  const [services] = await Promise.all([createPreviewServices(query), loadFonts()]);
+
+  AppRegistry.registerComponent(APP_KEY, () => App);
+  AppRegistry.runApplication(APP_KEY, {
+    initialProps: {services},
+    rootTag: document.getElementById('root'),
+  });
+}
+
+startPreview().catch((error: unknown) => {
+  document.body.textContent = String(error);
+  console.error(error);
+});
