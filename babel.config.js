@@ -12,5 +12,8 @@ const alias = Object.fromEntries(
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // The worklets plugin must be last.
-  plugins: [['module-resolver', {alias}], 'react-native-worklets/plugin'],
+  plugins: [
+    ['module-resolver', {alias, extensions: ['.ts', '.tsx', '.js']}],
+    'react-native-worklets/plugin',
+  ],
 };

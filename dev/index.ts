@@ -1,14 +1,16 @@
 import {AppRegistry} from 'react-native';
 import {App} from '../App';
-import {createPreviewServices} from './previewServices';
 import {loadFonts} from './page/fonts';
 import {trackSafeAreaInsets} from './page/safeAreaInsets';
+import {emulateNativeTextInputs} from './page/textInputBehavior';
+import {createPreviewServices} from './previewServices';
 
 const APP_KEY = 'Homestretch';
 
 async function startPreview(): Promise<void> {
   const query = new URLSearchParams(location.search);
   trackSafeAreaInsets(query);
+  emulateNativeTextInputs();
   const [services] = await Promise.all([createPreviewServices(query), loadFonts()]);
 
   AppRegistry.registerComponent(APP_KEY, () => App);

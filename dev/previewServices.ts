@@ -18,5 +18,9 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     clock: {getCurrentTime: () => new Date()},
     createId: () => crypto.randomUUID(),
     getDeviceLanguage: getBrowserLanguage,
+    applyAppearance: appearance => {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
   };
 }

@@ -10,3 +10,7 @@ export const getFilterPredicate = memoizeByIdentity(
       (raceTypes.length === 0 || raceTypes.includes(entry.raceType)) &&
       (venueIds.length === 0 || venueIds.includes(entry.venueId)),
 );
+
+export function combinePredicates(first: EntryPredicate, second: EntryPredicate): EntryPredicate {
+  return entry => first(entry) && second(entry);
+}

@@ -27,3 +27,12 @@ export function compareText(left: string, right: string): number {
   }
   return left < right ? -1 : 1;
 }
+
+/** Cuts `text` to `maxCodePointCount`, ending with an ellipsis where it was longer. */
+export function truncateText(text: string, maxCodePointCount: number): string {
+  return isWithinLength(text, maxCodePointCount)
+    ? text
+    : `${Array.from(text)
+        .slice(0, maxCodePointCount - 1)
+        .join('')}…`;
+}

@@ -1,7 +1,7 @@
 import {memoizeByIdentity} from './collections';
 import {MAX_VENUE_NAME_LENGTH} from './limits';
 import {isWithinLength, normalizeName} from './text';
-import type {IdFactory, RaceType, Venue} from './types';
+import {RACE_TYPES, type IdFactory, type RaceType, type Venue} from './types';
 
 export type VenueNameError = 'required' | 'tooLong';
 
@@ -65,4 +65,12 @@ export function updateVenue(
   changes: Partial<Pick<Venue, 'name' | 'hidden'>>,
 ): Venue[] {
   return venues.map(venue => (venue.id === venueId ? {...venue, ...changes} : venue));
+}
+
+/** Returns the race types that have venues, in their usual order. */
+export function groupVenuesByRaceType(venues: readonly Venue[]) {
+  return RACE_TYPES.map(raceType => ({
+    raceType,
+    venues: venues.filter(venue => venue.raceType === raceType),
+  })).filter(group => group.venues.length > 0);
 }

@@ -1,3 +1,4 @@
+import {Appearance} from 'react-native';
 import type {Services} from '@services/Services';
 import {createLedgerRepository} from '@storage/ledgerRepository';
 import {createId} from './createId';
@@ -14,5 +15,7 @@ export function createNativeServices(): Services {
     clock: {getCurrentTime: () => new Date()},
     createId,
     getDeviceLanguage,
+    applyAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   };
 }

@@ -1,5 +1,5 @@
 import type {ComponentType} from 'react';
-import type {IdFactory, LanguageCode} from '@ledger/types';
+import type {IdFactory, LanguageCode, Settings} from '@ledger/types';
 import type {Clock} from './Clock';
 import type {DatePickerProps} from './DatePicker';
 import type {FileGateway} from './FileGateway';
@@ -13,4 +13,6 @@ export interface Services {
   readonly clock: Clock;
   readonly createId: IdFactory;
   readonly getDeviceLanguage: () => LanguageCode;
+  /** Makes system dialogs follow the app's appearance setting. */
+  readonly applyAppearance: (appearance: Settings['appearance']) => void;
 }

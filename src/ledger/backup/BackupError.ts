@@ -1,13 +1,26 @@
-export type RecordKind = 'entry' | 'venue';
+export interface RecordLocation {
+  readonly kind: 'entry' | 'venue';
+  /** Counts the records of one kind from 1. */
+  readonly position: number;
+}
 
-/** `position` counts the records of one kind from 1. */
-export type BackupProblem =
-  | {code: 'empty' | 'notJson' | 'notUtf8' | 'malformed' | 'otherFormat' | 'tooLarge'}
-  | {code: 'newerVersion'; version: number}
-  | {code: 'missingField'; record: RecordKind; position: number; field: string}
-  | {code: 'invalidField'; record: RecordKind; position: number; field: string; value: string}
-  | {code: 'invalidRecord' | 'repeatedId'; record: RecordKind; position: number}
-  | {code: 'unknownVenue' | 'raceTypeMismatch'; position: number};
+type FileProblemCode =
+  'empty' | 'tooLarge' | 'notJson' | 'notUtf8' | 'malformed' | 'otherFormat' | 'newerVersion';
+
+type RecordProblemCode =
+  | 'invalidRecord'
+  | 'missingField'
+  | 'invalidField'
+  | 'repeatedId'
+  | 'unknownVenue'
+  | 'raceTypeMismatch';
+
+export interface BackupProblem {
+  readonly code: FileProblemCode | RecordProblemCode;
+  readonly record?: RecordLocation;
+  readonly field?: string;
+  readonly value?: string;
+}
 
 /** The file is not a valid ledger export. */
 export class BackupError extends Error {

@@ -8,7 +8,7 @@ import {BATCH_SIZE, mapInTimeSlices, type ProgressListener} from '../timeSlicing
 import type {Entry, Venue} from '../types';
 import {removeByteOrderMark} from '../utf8';
 import {indexVenuesById} from '../venues';
-import {BackupError, type RecordKind} from './BackupError';
+import {BackupError, type RecordLocation} from './BackupError';
 import {BACKUP_FORMAT, BACKUP_VERSION} from './backupFormat';
 
 const headerSchema = v.object({format: v.literal(BACKUP_FORMAT), version: v.number()});
@@ -29,7 +29,7 @@ function parseEnvelope(text: string) {
     throw new BackupError({code: 'malformed'});
   }
   if (v.is(headerSchema, document) && document.version > BACKUP_VERSION) {
-    throw new BackupError({code: 'newerVersion', version: document.version});
+    throw new BackupError({code: 'newerVersion'});
   }
   if (!v.is(envelopeSchema, document)) {
     throw new BackupError({code: 'otherFormat'});
@@ -37,32 +37,32 @@ function parseEnvelope(text: string) {
   return document;
 }
 
-function createRecordError(issue: v.BaseIssue<unknown>, record: RecordKind, position: number) {
+function createRecordError(issue: v.BaseIssue<unknown>, record: RecordLocation) {
   const field = v.getDotPath(issue);
   if (field === null) {
-    return new BackupError({code: 'invalidRecord', record, position});
+    return new BackupError({code: 'invalidRecord', record});
   }
   if (issue.input === undefined) {
-    return new BackupError({code: 'missingField', record, position, field});
+    return new BackupError({code: 'missingField', record, field});
   }
   const value = JSON.stringify(issue.input);
-  return new BackupError({code: 'invalidField', record, position, field, value});
+  return new BackupError({code: 'invalidField', record, field, value});
 }
 
 /** Returns a function that parses the records of one kind in file order. */
 function createRecordParser<Output extends {id: string}>(
-  record: RecordKind,
+  kind: RecordLocation['kind'],
   schema: v.GenericSchema<unknown, Output>,
 ): (value: unknown) => Output {
   const ids = new Set<string>();
   return value => {
-    const position = ids.size + 1;
+    const record = {kind, position: ids.size + 1};
     const result = v.safeParse(schema, value);
     if (!result.success) {
-      throw createRecordError(result.issues[0], record, position);
+      throw createRecordError(result.issues[0], record);
     }
     if (ids.has(result.output.id)) {
-      throw new BackupError({code: 'repeatedId', record, position});
+      throw new BackupError({code: 'repeatedId', record});
     }
     ids.add(result.output.id);
     return result.output;
@@ -76,7 +76,7 @@ function checkVenueReferences(entries: readonly Entry[], venues: readonly Venue[
     if (venue?.raceType !== entry.raceType) {
       throw new BackupError({
         code: venue ? 'raceTypeMismatch' : 'unknownVenue',
-        position: index + 1,
+        record: {kind: 'entry', position: index + 1},
       });
     }
   });

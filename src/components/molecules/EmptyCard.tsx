@@ -1,0 +1,23 @@
+import {StyleSheet} from 'react-native';
+import {GAP, GUTTER} from '@constants/metrics';
+import {Card} from '../atoms/Card';
+import {StatusMessage, type StatusMessageProps} from './StatusMessage';
+
+/** Fills the space of a list or chart that has nothing to show. */
+export function EmptyCard(props: StatusMessageProps) {
+  return (
+    <Card style={styles.card}>
+      <StatusMessage {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    justifyContent: 'center',
+    marginHorizontal: GUTTER,
+    marginBottom: GAP,
+    padding: GAP,
+  },
+});

@@ -1,0 +1,87 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {GAP} from '@constants/metrics';
+import {RACE_TYPE_ICONS} from '@constants/raceTypeIcons';
+import {MEMO_FONT_FAMILY} from '@constants/typography';
+import {useFormatter} from '@context/FormatterContext';
+import {calculateProfit} from '@ledger/aggregate';
+import type {Entry} from '@ledger/types';
+import {describeAmounts, joinPhrases} from '@utils/descriptions';
+import {formatNumber} from '@utils/numberFormat';
+import {AmountText} from '../atoms/AmountText';
+import {AppPressable} from '../atoms/AppPressable';
+import {AppText} from '../atoms/AppText';
+import {IconTile} from '../atoms/IconTile';
+import {ProfitText} from '../atoms/ProfitText';
+
+const MAX_SINGLE_LINE_LENGTH = 14;
+
+export interface EntryHandlers {
+  onEdit: (entry: Entry) => void;
+  onDelete: (entry: Entry) => void;
+}
+
+interface EntryRowProps extends EntryHandlers {
+  entry: Entry;
+  venueName: string;
+}
+
+function formatBoughtAndPayout(entry: Entry): string {
+  const bought = formatNumber(entry.bought);
+  const payout = formatNumber(entry.payout);
+  const separator = bought.length + payout.length > MAX_SINGLE_LINE_LENGTH ? '\n' : ' ';
+  return `${bought}${separator}→ ${payout}`;
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  venueName,
+  onEdit,
+  onDelete,
+}: EntryRowProps) {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const description = joinPhrases([
+    venueName,
+    t(`ledger.raceTypes.${entry.raceType}`),
+    describeAmounts(entry, t, formatter),
+    entry.memo,
+  ]);
+
+  return (
+    <AppPressable
+      aria-label={description}
+      accessibilityActions={[{name: 'delete', label: t('common.delete')}]}
+      onAccessibilityAction={() => onDelete(entry)}
+      onLongPress={() => onDelete(entry)}
+      onPress={() => onEdit(entry)}
+      style={styles.row}>
+      <IconTile icon={RACE_TYPE_ICONS[entry.raceType]} tone={entry.raceType} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {venueName}
+        </AppText>
+        {entry.memo !== '' && (
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.memo}>
+            {entry.memo.replace(/\s+/g, ' ')}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.amounts}>
+        <ProfitText profit={calculateProfit(entry)} />
+        <AmountText variant="caption" color="textMuted" style={styles.amountDetail}>
+          {formatBoughtAndPayout(entry)}
+        </AmountText>
+      </View>
+    </AppPressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, paddingVertical: 11},
+  text: {flex: 1, marginLeft: GAP, marginRight: 8},
+  memo: {fontFamily: MEMO_FONT_FAMILY},
+  amounts: {alignItems: 'flex-end'},
+  amountDetail: {textAlign: 'right'},
+});

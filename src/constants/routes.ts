@@ -1,0 +1,20 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {EntryScope} from '@ledger/entryScope';
+import type {DateKey, EntryReference} from '@ledger/types';
+
+export type TabParamList = {
+  Calendar: undefined;
+  Entries: {scope?: EntryScope} | undefined;
+  Totals: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** Edits the referenced entry, or adds one on `date`. */
+  EntryEditor: EntryReference | {date: DateKey};
+  Settings: undefined;
+  Venues: undefined;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

@@ -1,0 +1,37 @@
+import {defineMessages} from '../defineMessages';
+
+export const calendar = defineMessages(
+  {
+    title: 'Calendar',
+    menu: 'Menu',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
+    chooseMonth: 'Choose a month',
+    monthTotals: 'Month totals',
+    noEntriesOnDay: 'No entries on this day',
+    showDayEntries: 'Show this day’s entries',
+    openInEntries: 'Open in Entries',
+    deleteDay: 'Delete all entries of the selected day',
+    deleteDayTitle_one: 'Delete {{count, number}} entry?',
+    deleteDayTitle_other: 'Delete {{count, number}} entries?',
+    deleteDayMessage: 'All entries on {{date}} will be deleted. This cannot be undone.',
+  },
+  {
+    title: 'カレンダー',
+    menu: 'メニュー',
+    previousMonth: '前の月',
+    nextMonth: '次の月',
+    previousYear: '前の年',
+    nextYear: '次の年',
+    chooseMonth: '年月を選択',
+    monthTotals: '月間合計',
+    noEntriesOnDay: 'この日の記録はありません',
+    showDayEntries: 'この日の記録を表示',
+    openInEntries: '一覧で見る',
+    deleteDay: 'この日の記録をすべて削除',
+    deleteDayTitle_other: '{{count, number}}件の記録を削除しますか？',
+    deleteDayMessage: '{{date}}の記録をすべて削除します。この操作は取り消せません。',
+  },
+);

@@ -1,0 +1,25 @@
+import {defineMessages} from '../defineMessages';
+
+export const entries = defineMessages(
+  {
+    title: 'Entries',
+    add: 'Add entry',
+    empty: 'No entries yet – tap + to add',
+    noMatches: 'Nothing to show for this filter',
+    importRecords: 'Import records',
+    showAll: 'Show all entries',
+    deleteTitle: 'Delete this entry?',
+    deleteMessage: '{{venue}} on {{date}} ({{profit}}) will be deleted. This cannot be undone.',
+  },
+  {
+    title: '一覧',
+    add: '記録を追加',
+    empty: 'まだ記録がありません\n＋をタップして追加',
+    noMatches: 'この条件の記録はありません',
+    importRecords: '記録を読み込む',
+    showAll: 'すべての記録を表示',
+    deleteTitle: 'この記録を削除しますか？',
+    deleteMessage:
+      '{{date}}の{{venue}}の記録（{{profit}}）を削除します。この操作は取り消せません。',
+  },
+);

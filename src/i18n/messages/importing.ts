@@ -1,0 +1,77 @@
+import {defineMessages} from '../defineMessages';
+
+export const importing = defineMessages(
+  {
+    reading: 'Reading…',
+    saving: 'Adding entries…',
+    completeTitle: 'Import complete',
+    nothingAddedTitle: 'No entries were added',
+    datesAdded: 'Dates added',
+    datesSkipped: 'Dates skipped',
+    entriesAdded: 'Entries added',
+    twoDates: '{{first}} and {{second}}',
+    manyDates: '{{first}} and {{otherCount, number}} other dates',
+    skippedMessage_one:
+      '{{dates}} already has entries, so it stays as it is. To replace a date, delete its entries and import again.',
+    skippedMessage_other:
+      '{{dates}} already have entries, so they stay as they are. To replace a date, delete its entries and import again.',
+    unreadableTitle: 'The file could not be read',
+    unreadableMessage: 'Check that it is downloaded to this phone, then pick it again.',
+    severalBackupsTitle: 'Pick one export at a time',
+    severalBackupsMessage: 'A ledger export is imported on its own. Nothing has been changed.',
+    invalidTitle: 'File is not a ledger export',
+    records: {entry: 'Entry {{position, number}}', venue: 'Venue {{position, number}}'},
+    problems: {
+      empty: 'The file is empty.',
+      notJson: 'It is not a JSON file saved by Export.',
+      notUtf8: 'Its text is damaged or is not saved as UTF-8.',
+      malformed: 'The file is damaged or cut short.',
+      otherFormat: 'It does not contain a Homestretch ledger.',
+      tooLarge: 'It is larger than 128 MB.',
+      newerVersion: 'It was made by a newer version of Homestretch. Update the app and try again.',
+      invalidRecord: '{{record}} cannot be read.',
+      missingField: '{{record}} has no “{{field}}”.',
+      invalidField: '{{record}} has an invalid “{{field}}”: {{value}}',
+      repeatedId: '{{record}} has the same ID as an earlier one.',
+      unknownVenue: '{{record}} is at a venue that the file does not list.',
+      raceTypeMismatch: '{{record}} has a different race type from its venue.',
+    },
+  },
+  {
+    reading: '読み込んでいます…',
+    saving: '記録を追加しています…',
+    completeTitle: '読み込みが完了しました',
+    nothingAddedTitle: '追加された記録はありません',
+    datesAdded: '追加した日',
+    datesSkipped: 'スキップした日',
+    entriesAdded: '追加した記録',
+    twoDates: '{{first}}と{{second}}',
+    manyDates: '{{first}}ほか{{otherCount, number}}日',
+    skippedMessage_other:
+      '{{dates}}はすでに記録があるため、上書きしません。置き換えるには、その日の記録を削除してから読み込み直してください。',
+    unreadableTitle: 'ファイルを開けませんでした',
+    unreadableMessage:
+      'ファイルが端末にダウンロードされているか確認して、もう一度選択してください。',
+    severalBackupsTitle: '1つずつ選択してください',
+    severalBackupsMessage:
+      'バックアップは他のファイルと同時に読み込めません。記録は変更されていません。',
+    invalidTitle: 'バックアップファイルではありません',
+    records: {entry: '{{position, number}}件目の記録', venue: '{{position, number}}件目の開催場'},
+    problems: {
+      empty: 'ファイルが空です。',
+      notJson: '「書き出す」で保存したJSONファイルではありません。',
+      notUtf8: '文字が壊れているか、UTF-8で保存されていません。',
+      malformed: 'ファイルが壊れているか、途中で切れています。',
+      otherFormat: 'Homestretchの記録が含まれていません。',
+      tooLarge: 'サイズが128MBを超えています。',
+      newerVersion:
+        '新しいバージョンで作成されたファイルです。アプリを更新してからお試しください。',
+      invalidRecord: '{{record}}を読み取れません。',
+      missingField: '{{record}}に「{{field}}」がありません。',
+      invalidField: '{{record}}の「{{field}}」が正しくありません：{{value}}',
+      repeatedId: '{{record}}のIDが重複しています。',
+      unknownVenue: '{{record}}の開催場がファイル内にありません。',
+      raceTypeMismatch: '{{record}}の競技が開催場の競技と一致しません。',
+    },
+  },
+);
