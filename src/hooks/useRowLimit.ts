@@ -1,0 +1,13 @@
+import {useState} from 'react';
+
+const INITIAL_ROW_LIMIT = 60;
+
+/**
+ * FlashList lays out every row that it receives, so a long list receives more rows as it
+ * scrolls. The limit resets when `listKey` changes.
+ */
+export function useRowLimit(listKey: string) {
+  const [state, setState] = useState({listKey, rowLimit: INITIAL_ROW_LIMIT});
+  const rowLimit = state.listKey === listKey ? state.rowLimit : INITIAL_ROW_LIMIT;
+  return {rowLimit, raiseRowLimit: () => setState({listKey, rowLimit: rowLimit * 2})};
+}

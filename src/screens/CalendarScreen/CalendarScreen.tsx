@@ -1,0 +1,83 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {AddEntryButton} from '@components/molecules/AddEntryButton';
+import {EntryList} from '@components/organisms/EntryList';
+import {ScreenLayout} from '@components/templates/ScreenLayout';
+import {GAP, GUTTER} from '@constants/metrics';
+import {useWindowLayout} from '@context/useWindowLayout';
+import {useEntryCommands} from '@hooks/useEntryCommands';
+import {CalendarHeader} from './partials/CalendarHeader';
+import {EmptyDay} from './partials/EmptyDay';
+import {MonthGrid} from './partials/MonthGrid';
+import {MonthTotalsBar} from './partials/MonthTotalsBar';
+import {useCalendarScreen} from './useCalendarScreen';
+import {useTotalsExpansion} from './useTotalsExpansion';
+
+export function CalendarScreen() {
+  const {isLandscape} = useWindowLayout();
+  const calendar = useCalendarScreen();
+  const {ledger, selectedDate, summary} = calendar;
+  const {addEntry, editEntry, deleteEntry} = useEntryCommands();
+  const {isExpanded, listRef, toggleExpansion} = useTotalsExpansion();
+
+  const monthGrid = (
+    <MonthGrid
+      summary={summary}
+      weekStart={ledger.settings.weekStart}
+      today={calendar.today}
+      selectedDate={selectedDate}
+      onTap={calendar.handleDayTap}
+      onLongPress={calendar.handleDayLongPress}
+      onOpenEntries={calendar.openDayEntries}
+      onSwipe={calendar.changeMonth}
+    />
+  );
+
+  return (
+    <ScreenLayout hasTabBar>
+      <View style={[styles.fill, isLandscape && styles.panes]}>
+        <View style={isLandscape && styles.gridPane}>
+          <CalendarHeader
+            month={calendar.month}
+            onChangeMonth={calendar.changeMonth}
+            onOpenMonthPicker={calendar.openMonthPicker}
+            onOpenMenu={calendar.openMenu}
+          />
+          {isLandscape && (
+            <ScrollView contentContainerStyle={styles.gridContent}>{monthGrid}</ScrollView>
+          )}
+        </View>
+        <View style={[styles.fill, isLandscape && styles.entriesPane]}>
+          <View style={styles.totals}>
+            <MonthTotalsBar
+              total={summary.total}
+              isExpanded={isExpanded}
+              onPress={toggleExpansion}
+            />
+          </View>
+          <EntryList
+            ref={listRef}
+            days={calendar.selectedDays}
+            venues={ledger.venues}
+            dateStyle="long"
+            onEdit={editEntry}
+            onDelete={deleteEntry}
+            ListHeaderComponent={isLandscape ? null : monthGrid}
+            ListEmptyComponent={
+              <EmptyDay date={selectedDate} isLedgerEmpty={ledger.entriesByMonth.size === 0} />
+            }
+          />
+          <AddEntryButton onPress={() => addEntry(selectedDate)} />
+        </View>
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  panes: {flexDirection: 'row'},
+  gridPane: {flex: 1.04},
+  gridContent: {paddingLeft: GAP},
+  entriesPane: {paddingTop: GAP},
+  totals: {paddingHorizontal: GUTTER, paddingBottom: GAP},
+});

@@ -1,0 +1,67 @@
+import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppPressable} from '@components/atoms/AppPressable';
+import {AppText} from '@components/atoms/AppText';
+import {Card} from '@components/atoms/Card';
+import {Collapsible} from '@components/atoms/Collapsible';
+import {Divider} from '@components/atoms/Divider';
+import {Icon} from '@components/atoms/Icon';
+import {ProfitText} from '@components/atoms/ProfitText';
+import {AmountMetrics} from '@components/molecules/AmountMetrics';
+import {MetricRow} from '@components/molecules/MetricRow';
+import {useFormatter} from '@context/FormatterContext';
+import type {Aggregate} from '@ledger/aggregate';
+import {describeAmounts, joinPhrases} from '@utils/descriptions';
+
+const DAY_COUNT_FIELDS = ['days', 'wins', 'losses', 'draws'] as const;
+
+interface MonthTotalsBarProps {
+  total: Aggregate;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+export function MonthTotalsBar({total, isExpanded, onPress}: MonthTotalsBarProps) {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const dayCounts = DAY_COUNT_FIELDS.map(field => ({
+    label: t(`ledger.${field}`),
+    value: String(total[field]),
+  }));
+  const description = joinPhrases([
+    t('calendar.monthTotals'),
+    describeAmounts(total, t, formatter),
+    ...(isExpanded ? dayCounts.map(({label, value}) => `${label} ${value}`) : []),
+  ]);
+
+  return (
+    <AppPressable aria-label={description} aria-expanded={isExpanded} onPress={onPress}>
+      <Card variant="hero">
+        <View style={styles.titleRow}>
+          <AppText variant="overline" color="onBrandMuted">
+            {t('ledger.profit')}
+          </AppText>
+          <Icon icon={isExpanded ? faChevronUp : faChevronDown} color="onBrandMuted" size={15} />
+        </View>
+        <View style={styles.figures}>
+          <ProfitText profit={total.profit} variant="display" isOnBrand />
+          <AmountMetrics total={total} isOnBrand />
+        </View>
+        <Collapsible isExpanded={isExpanded}>
+          <View style={styles.details}>
+            <Divider color="brandTrack" />
+            <MetricRow metrics={dayCounts} isOnBrand />
+          </View>
+        </Collapsible>
+      </Card>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  figures: {gap: 4},
+  details: {gap: 10, paddingTop: 10},
+});

@@ -1,0 +1,62 @@
+import {useCallback, useMemo} from 'react';
+import {useShowOverlay} from '@context/OverlayContext';
+import {useFocusedLedger} from '@hooks/useFocusedLedger';
+import {getMonthKey} from '@ledger/dates';
+import {summarizeMonth} from '@ledger/summaries';
+import type {DateKey, MonthKey} from '@ledger/types';
+import {MonthPickerSheet} from './partials/MonthPickerSheet';
+import {useCalendarMenu} from './useCalendarMenu';
+import {useDateSelection} from './useDateSelection';
+import {useDayEntriesSheet} from './useDayEntriesSheet';
+
+export function useCalendarScreen() {
+  const {ledger, today, predicate} = useFocusedLedger();
+  const {entriesByMonth} = ledger;
+  const selection = useDateSelection(today);
+  const {month, selectedDate, selectDate, selectMonth} = selection;
+  const openMenu = useCalendarMenu(selectedDate);
+  const openDayEntriesSheet = useDayEntriesSheet();
+  const showOverlay = useShowOverlay();
+
+  const summary = useMemo(
+    () => summarizeMonth(entriesByMonth, month, predicate),
+    [entriesByMonth, month, predicate],
+  );
+  const selectedDays = useMemo(
+    () => summary.days.filter(day => day.total.key === selectedDate),
+    [summary, selectedDate],
+  );
+
+  const handleDayLongPress = useCallback(
+    (date: DateKey) => {
+      selectDate(date);
+      openDayEntriesSheet(date);
+    },
+    [openDayEntriesSheet, selectDate],
+  );
+
+  async function openMonthPicker() {
+    const chosenMonth = await showOverlay<MonthKey>('sheet', close => (
+      <MonthPickerSheet
+        selectedMonth={month}
+        currentMonth={getMonthKey(today)}
+        getMonthTotal={key => summarizeMonth(entriesByMonth, key, predicate).total}
+        onSelect={close}
+      />
+    ));
+    if (chosenMonth) {
+      selectMonth(chosenMonth);
+    }
+  }
+
+  return {
+    ...selection,
+    ledger,
+    today,
+    summary,
+    selectedDays,
+    handleDayLongPress,
+    openMenu,
+    openMonthPicker,
+  };
+}

@@ -1,0 +1,102 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {ButtonProps} from '@components/atoms/Button';
+import {ButtonRow} from '@components/molecules/ButtonRow';
+import {RowGroup} from '@components/molecules/RowGroup';
+import {ScreenLayout} from '@components/templates/ScreenLayout';
+import {GAP, GUTTER} from '@constants/metrics';
+import {createThemedStyles} from '@context/ThemeContext';
+import {useWindowLayout} from '@context/useWindowLayout';
+import {AmountFields} from './partials/AmountFields';
+import {DateField} from './partials/DateField';
+import {EditorHeader} from './partials/EditorHeader';
+import {MemoField} from './partials/MemoField';
+import {MemoKeyBar} from './partials/MemoKeyBar';
+import {RaceTypeTiles} from './partials/RaceTypeTiles';
+import {VenueField} from './partials/VenueField';
+import {useEntryEditorScreen} from './useEntryEditorScreen';
+import {useMemoInsertion} from './useMemoInsertion';
+
+// The space between the cursor and the keyboard: the bar above the keyboard and the venue chips.
+const CURSOR_CLEARANCE = {portrait: 150, landscape: 62};
+
+export function EntryEditorScreen() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {isLandscape} = useWindowLayout();
+  const editor = useEntryEditorScreen();
+  const {form, errors, inputRefs, updateForm} = editor;
+  const [isMemoFocused, setIsMemoFocused] = useState(false);
+  const updateMemo = (memo: string) => updateForm({memo});
+  const {trackSelection, insertText} = useMemoInsertion(inputRefs.memo, form.memo, updateMemo);
+
+  const saveButtons: ButtonProps[] = [{label: t('common.save'), onPress: editor.saveAndClose}];
+  const hasFooter = !isLandscape && !isMemoFocused;
+  const paneStyle = [styles.pane, isLandscape && styles.landscapePane];
+
+  return (
+    <ScreenLayout>
+      <EditorHeader
+        isNewEntry={editor.isNewEntry}
+        buttons={hasFooter ? [] : saveButtons}
+        onDelete={editor.deleteAndClose}
+      />
+      <KeyboardAwareScrollView
+        bottomOffset={isLandscape ? CURSOR_CLEARANCE.landscape : CURSOR_CLEARANCE.portrait}
+        keyboardShouldPersistTaps="handled">
+        <View style={[styles.form, isLandscape && styles.landscapeForm]}>
+          <View style={paneStyle}>
+            <AmountFields form={form} errors={errors} inputRefs={inputRefs} onChange={updateForm} />
+            <RaceTypeTiles selectedRaceType={form.raceType} onSelect={editor.selectRaceType} />
+          </View>
+          <View style={paneStyle}>
+            <VenueField
+              inputRef={inputRefs.venueName}
+              ledger={editor.ledger}
+              raceType={form.raceType}
+              venueName={form.venueName}
+              error={errors.venueName}
+              onChange={venueName => updateForm({venueName})}
+            />
+            <RowGroup>
+              <DateField
+                date={form.date}
+                today={editor.today}
+                onChange={date => updateForm({date})}
+              />
+            </RowGroup>
+            <MemoField
+              inputRef={inputRefs.memo}
+              memo={form.memo}
+              isTooLong={errors.memo !== undefined}
+              isFocused={isMemoFocused}
+              onChange={updateMemo}
+              onFocusChange={setIsMemoFocused}
+              onSelectionChange={trackSelection}
+            />
+          </View>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{opened: insets.bottom}}>
+        {isMemoFocused && <MemoKeyBar onInsert={insertText} />}
+        {hasFooter && (
+          <View style={styles.footer}>
+            <ButtonRow buttons={saveButtons} />
+          </View>
+        )}
+      </KeyboardStickyView>
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  form: {gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GAP},
+  landscapeForm: {flexDirection: 'row'},
+  pane: {gap: GAP},
+  landscapePane: {flex: 1},
+  footer: {paddingHorizontal: GUTTER, paddingVertical: 8, backgroundColor: colors.background},
+}));

@@ -1,0 +1,56 @@
+import {faCalendarWeek} from '@fortawesome/free-solid-svg-icons/faCalendarWeek';
+import {faCircleHalfStroke} from '@fortawesome/free-solid-svg-icons/faCircleHalfStroke';
+import {faLanguage} from '@fortawesome/free-solid-svg-icons/faLanguage';
+import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import {faYenSign} from '@fortawesome/free-solid-svg-icons/faYenSign';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '@components/molecules/ListRow';
+import {RowGroup} from '@components/molecules/RowGroup';
+import {ScrollingScreen} from '@components/templates/ScrollingScreen';
+import {useRootNavigation} from '@hooks/useRootNavigation';
+import {formatNumber} from '@utils/numberFormat';
+import {BackupCard} from './partials/BackupCard';
+import {useSettingsScreen} from './useSettingsScreen';
+
+const DISPLAY_SETTINGS = [
+  {name: 'language', icon: faLanguage},
+  {name: 'appearance', icon: faCircleHalfStroke},
+  {name: 'weekStart', icon: faCalendarWeek},
+] as const;
+
+export function SettingsScreen() {
+  const {t} = useTranslation();
+  const navigation = useRootNavigation();
+  const {settings, venueCount, editDisplaySetting, editCurrencyLabel} = useSettingsScreen();
+
+  return (
+    <ScrollingScreen title={t('settings.title')} onBack={navigation.goBack}>
+      <BackupCard />
+      <RowGroup title={t('settings.ledgerSection')}>
+        <ListRow
+          icon={faLocationDot}
+          label={t('venues.title')}
+          value={formatNumber(venueCount)}
+          onPress={() => navigation.navigate('Venues')}
+        />
+        <ListRow
+          icon={faYenSign}
+          label={t('settings.currencyLabel')}
+          value={settings.currencyLabel}
+          onPress={editCurrencyLabel}
+        />
+      </RowGroup>
+      <RowGroup title={t('settings.displaySection')}>
+        {DISPLAY_SETTINGS.map(({name, icon}) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            label={t(`settings.${name}`)}
+            value={t(`settings.values.${settings[name]}`)}
+            onPress={() => editDisplaySetting(name)}
+          />
+        ))}
+      </RowGroup>
+    </ScrollingScreen>
+  );
+}
