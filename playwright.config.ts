@@ -9,7 +9,10 @@ const baseURL = `http://127.0.0.1:${port}`;
 
 export default defineConfig({
   testDir: 'test/e2e',
-  testMatch: '*.spec.ts',
+  projects: [
+    {name: 'e2e', testMatch: '*.spec.ts'},
+    {name: 'screenshots', testMatch: 'screenshots.ts'},
+  ],
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   reporter: 'list',
@@ -37,5 +40,6 @@ export default defineConfig({
     // This request completes when the build does.
     url: `${baseURL}/bundle.js`,
     timeout: 600_000,
+    reuseExistingServer: !process.env.CI,
   },
 });

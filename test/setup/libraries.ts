@@ -1,3 +1,4 @@
+import {TextInput} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -9,3 +10,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// The preset's TextInput mock lacks this method of the real component.
+TextInput.prototype.setSelection = jest.fn();

@@ -1,10 +1,14 @@
-// react-native-modal calls InteractionManager, which React Native has deprecated.
-const IGNORED_WARNING_PREFIX = 'InteractionManager has been deprecated';
+const IGNORED_WARNING_PREFIXES = [
+  // react-native-modal calls InteractionManager.
+  'InteractionManager has been deprecated',
+  // react-native-modal-datetime-picker passes onChange.
+  'DateTimePicker: `onChange` is deprecated',
+];
 
 const printWarning = console.warn;
 
 console.warn = (...values: unknown[]) => {
-  if (!String(values[0]).startsWith(IGNORED_WARNING_PREFIX)) {
+  if (!IGNORED_WARNING_PREFIXES.some(prefix => String(values[0]).startsWith(prefix))) {
     printWarning(...values);
   }
 };

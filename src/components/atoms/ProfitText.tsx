@@ -1,20 +1,26 @@
 import type {TextVariant} from '@constants/typography';
 import {useFormatter} from '@context/FormatterContext';
+import {formatSignedNumber} from '@utils/numberFormat';
 import {getProfitColors} from '@utils/profitColors';
 import {AmountText} from './AmountText';
+
+const MAX_ROW_AMOUNT_LENGTH = 11;
 
 interface ProfitTextProps {
   profit: number;
   variant?: TextVariant;
   isOnBrand?: boolean;
+  /** In a list row, a long amount leaves out the currency label. */
+  isInRow?: boolean;
 }
 
-export function ProfitText({profit, variant, isOnBrand = false}: ProfitTextProps) {
+export function ProfitText({profit, variant, isOnBrand = false, isInRow = false}: ProfitTextProps) {
   const {formatSignedMoney} = useFormatter();
   const colors = getProfitColors(profit);
+  const text = formatSignedMoney(profit);
   return (
     <AmountText variant={variant} color={isOnBrand ? colors.onBrand : colors.text}>
-      {formatSignedMoney(profit)}
+      {isInRow && text.length > MAX_ROW_AMOUNT_LENGTH ? formatSignedNumber(profit) : text}
     </AmountText>
   );
 }

@@ -7,7 +7,7 @@ export function DayHeader({label, profit}: {label: string; profit?: number}) {
   return (
     <View accessible role="heading" style={styles.header}>
       <AppText variant="control">{label}</AppText>
-      {profit !== undefined && <ProfitText profit={profit} variant="control" />}
+      {profit !== undefined && <ProfitText profit={profit} variant="control" isInRow />}
     </View>
   );
 }

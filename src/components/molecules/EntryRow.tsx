@@ -69,7 +69,7 @@ export const EntryRow = memo(function EntryRow({
         )}
       </View>
       <View style={styles.amounts}>
-        <ProfitText profit={calculateProfit(entry)} />
+        <ProfitText profit={calculateProfit(entry)} isInRow />
         <AmountText variant="caption" color="textMuted" style={styles.amountDetail}>
           {formatBoughtAndPayout(entry)}
         </AmountText>

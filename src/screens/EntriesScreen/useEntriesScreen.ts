@@ -10,7 +10,7 @@ import {useFocusedLedger} from '@hooks/useFocusedLedger';
 import {useRowLimit} from '@hooks/useRowLimit';
 import {createScopePredicate} from '@ledger/entryScope';
 import {combinePredicates} from '@ledger/filter';
-import {listNewestDays, summarizeMonths} from '@ledger/summaries';
+import {calculateGrandTotal, listNewestDays, summarizeMonths} from '@ledger/summaries';
 
 export function useEntriesScreen() {
   const navigation = useNavigation<NavigationProp<TabParamList, 'Entries'>>();
@@ -19,17 +19,19 @@ export function useEntriesScreen() {
 
   // A new key remounts the list at its top. An edit or a deletion keeps the key and the position.
   const listKey = JSON.stringify([scope, ledger.filter]);
-  const {rowLimit, raiseRowLimit} = useRowLimit(listKey);
 
   const predicate = useMemo(
     () =>
       scope ? combinePredicates(filterPredicate, createScopePredicate(scope)) : filterPredicate,
     [filterPredicate, scope],
   );
-  const days = useMemo(
-    () => listNewestDays(summarizeMonths(ledger.entriesByMonth, predicate), rowLimit),
-    [ledger.entriesByMonth, predicate, rowLimit],
+  const months = useMemo(
+    () => summarizeMonths(ledger.entriesByMonth, predicate),
+    [ledger.entriesByMonth, predicate],
   );
+  const total = useMemo(() => calculateGrandTotal(months), [months]);
+  const {rowLimit, raiseRowLimit} = useRowLimit(listKey, total.entryCount);
+  const days = useMemo(() => listNewestDays(months, rowLimit), [months, rowLimit]);
 
   const clearScope = () => navigation.setParams({scope: undefined});
 

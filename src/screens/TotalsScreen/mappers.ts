@@ -66,7 +66,7 @@ export function getItemLabels(
     case 'entry':
       return {
         title: formatDateLabel(key, 'plain', false),
-        subtitle: `${getYearKey(key)} ${venueName}`,
+        subtitle: `${getYearKey(key)} · ${venueName}`,
       };
     case 'day':
       return {

@@ -8,13 +8,19 @@ export function useTotalsScreen() {
   const {ledger, today, months} = useMonthSummaries();
   const [unit, setUnit] = useState<TotalsUnit>('month');
   const listKey = JSON.stringify([unit, ledger.filter]);
-  const {rowLimit, raiseRowLimit} = useRowLimit(listKey);
+  const grandTotal = useMemo(() => calculateGrandTotal(months), [months]);
+  const maxRowCounts = {
+    entry: grandTotal.entryCount,
+    day: grandTotal.days,
+    month: months.length,
+    year: months.length,
+  };
+  const {rowLimit, raiseRowLimit} = useRowLimit(listKey, maxRowCounts[unit]);
 
   const items = useMemo(
     () => buildTotalsItems(months, ledger.venues, unit, rowLimit),
     [months, ledger.venues, unit, rowLimit],
   );
-  const grandTotal = useMemo(() => calculateGrandTotal(months), [months]);
 
   return {today, unit, setUnit, listKey, items, raiseRowLimit, grandTotal};
 }

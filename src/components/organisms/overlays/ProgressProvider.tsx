@@ -1,5 +1,5 @@
-import {useCallback, useEffect, useState, type PropsWithChildren} from 'react';
-import {ActivityIndicator, BackHandler, StyleSheet, View} from 'react-native';
+import {useCallback, useState, type PropsWithChildren} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {ANIMATION_DURATION_MS, GAP, RADIUS} from '@constants/metrics';
 import {ProgressContext, type RunWithProgress} from '@context/ProgressContext';
@@ -20,11 +20,6 @@ interface Progress {
 function ProgressIndicator({label, fraction}: Progress) {
   const styles = useStyles();
   const {colors} = useTheme();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
 
   return (
     <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill}>

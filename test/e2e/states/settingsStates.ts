@@ -1,0 +1,38 @@
+import {
+  fillField,
+  importFixture,
+  importText,
+  pressButton,
+  pressButtonContaining,
+  pressRow,
+  waitForDialog,
+  waitForSheet,
+} from './steps';
+
+const openSettings = pressButton('settings.title');
+const openVenues = pressRow('venues.title');
+
+export const SETTINGS_STATES = [
+  {name: 'launch', scenarios: ['loading', 'read-error'], steps: []},
+  {name: 'settings', scenarios: ['sample', 'extreme', 'empty'], steps: [openSettings]},
+  {name: 'settings-language', steps: [openSettings, pressRow('settings.language')]},
+  {
+    name: 'settings-currency-error',
+    steps: [
+      openSettings,
+      pressRow('settings.currencyLabel'),
+      fillField('settings.currencyLabel', ''),
+      pressButton('common.save'),
+    ],
+  },
+  {name: 'venues', scenarios: ['sample', 'extreme', 'empty'], steps: [openSettings, openVenues]},
+  {
+    name: 'venues-rename',
+    steps: [openSettings, openVenues, pressButtonContaining('venues.rename')],
+  },
+  {
+    name: 'import-summary',
+    steps: [openSettings, importFixture('ledger-sample.json'), waitForSheet()],
+  },
+  {name: 'import-invalid', steps: [openSettings, importText('notes.json', '{}'), waitForDialog()]},
+];

@@ -1,0 +1,60 @@
+import {expect, type Page} from '@playwright/test';
+import {createTranslator} from '@i18n/createTranslator';
+
+export const CURRENT_TIME = '2026-12-27T16:41:00+09:00';
+
+/** Opens the preview with the clock set to `time`, and waits for the app's first frame. */
+export async function openPreview(
+  page: Page,
+  query: Record<string, string> = {},
+  time = CURRENT_TIME,
+) {
+  await page.clock.setSystemTime(time);
+  await page.goto(`/?${new URLSearchParams(query)}`);
+  await page.locator('[role=heading], [role=progressbar]').first().waitFor();
+}
+
+export async function importFiles(page: Page, files, buttonName = 'Import') {
+  const fileChooserEvent = page.waitForEvent('filechooser');
+  await page.getByRole('button', {name: buttonName, exact: true}).click();
+  const fileChooser = await fileChooserEvent;
+  await fileChooser.setFiles(files);
+}
+
+export function getEntryRows(page: Page) {
+  return page.getByTestId('entry-list').getByRole('button');
+}
+
+/** Operates the app by translation key, so one sequence of steps serves both languages. */
+export function createDriver(page: Page, language) {
+  const {t} = createTranslator(language);
+  const getControl = (role, key) => page.getByRole(role, {name: t(key), exact: true});
+  return {
+    page,
+    t,
+    openTab: key => getControl('tab', key).click(),
+    pressButton: key => getControl('button', key).first().click(),
+    /** Presses the first button whose name starts with the text of `key`. */
+    pressRow: key =>
+      page
+        .getByRole('button', {name: new RegExp(`^${t(key)}`)})
+        .first()
+        .click(),
+    selectOption: key => getControl('radio', key).click(),
+    toggleOption: key => getControl('checkbox', key).click(),
+    fillField: (key, text) => getControl('textbox', key).fill(text),
+    importFiles: files => importFiles(page, files, t('backup.import')),
+  };
+}
+
+/** Scrolls repeatedly, because a long list receives more rows each time that it reaches its end. */
+export async function scrollList(list, offset) {
+  await expect
+    .poll(() =>
+      list.evaluate((element, scrollTop) => {
+        element.scrollTop = scrollTop;
+        return element.scrollTop;
+      }, offset),
+    )
+    .toBe(offset);
+}

@@ -1,0 +1,45 @@
+import {formatCellProfit} from '@screens/CalendarScreen/mappers';
+import {regroupAmountInput} from '@screens/EntryEditorScreen/mappers';
+import {formatCurrency, formatRate} from '@utils/numberFormat';
+
+test.each([
+  [0, 'en', '0'],
+  [-3000, 'en', '−3,000'],
+  [99_999, 'en', '+99,999'],
+  [123_456, 'en', '+123k'],
+  [999_999, 'en', '+1M'],
+  [1_234_567, 'en', '+1.2M'],
+  [123_456, 'ja', '+12.3万'],
+  [-12_345_678, 'ja', '−1235万'],
+  [120_000_000, 'ja', '+1.2億'],
+])('a calendar cell shows %i in %s as %s', (profit, language, expected) => {
+  expect(formatCellProfit(profit, language)).toBe(expected);
+});
+
+test.each([
+  [null, '—'],
+  [150, '150.0%'],
+  [12_345.6, '12,345.6%'],
+])('formats the rate %p as %s', (rate, expected) => {
+  expect(formatRate(rate)).toBe(expected);
+});
+
+test.each([
+  ['¥', '¥1,500'],
+  ['HK$', 'HK$1,500'],
+  ['円', '1,500円'],
+  ['pt', '1,500\u00A0pt'],
+])('formats the currency label %s as %s', (label, expected) => {
+  expect(formatCurrency(1500, label)).toBe(expected);
+});
+
+test.each([
+  ['3,000', '3,0000', '30,000'],
+  ['3,000', '3,00', '300'],
+  ['3,000', ',000', '000'],
+  ['', '¥３０００', '3,000'],
+  ['15', '1,5', '1,5'],
+  ['5', '', ''],
+])('an amount field that changes from %j to %j shows %j', (previousText, text, expected) => {
+  expect(regroupAmountInput(previousText, text)).toBe(expected);
+});
