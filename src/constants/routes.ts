@@ -7,6 +7,8 @@ export type TabParamList = {
   Calendar: undefined;
   Entries: {scope?: EntryScope} | undefined;
   Totals: undefined;
+  Charts: undefined;
+  Rankings: undefined;
 };
 
 export type RootStackParamList = {

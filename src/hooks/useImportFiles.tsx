@@ -46,7 +46,7 @@ export function useImportFiles(): () => Promise<void> {
     );
     if (outcome) {
       showOverlay('sheet', () => (
-        <ImportSummarySheet fileNames={fileNames} plan={outcome.result} />
+        <ImportSummarySheet filesLabel={fileNames.join(', ')} plan={outcome.result} />
       ));
     }
   }

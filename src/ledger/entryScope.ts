@@ -1,8 +1,19 @@
 import type {EntryPredicate} from './filter';
+import type {RaceType} from './types';
 
-/** The entries behind a figure. A period is a date, month or year key. */
-export type EntryScope = {kind: 'period'; key: string};
+/** The entries behind a figure. The key of a period is a date, month or year. */
+export type EntryScope =
+  | {kind: 'period'; key: string}
+  | {kind: 'raceType'; raceType: RaceType}
+  | {kind: 'venue'; venueId: string};
 
 export function createScopePredicate(scope: EntryScope): EntryPredicate {
-  return entry => entry.date.startsWith(scope.key);
+  switch (scope.kind) {
+    case 'period':
+      return entry => entry.date.startsWith(scope.key);
+    case 'raceType':
+      return entry => entry.raceType === scope.raceType;
+    case 'venue':
+      return entry => entry.venueId === scope.venueId;
+  }
 }

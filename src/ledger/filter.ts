@@ -1,5 +1,5 @@
 import {memoizeByIdentity} from './collections';
-import type {Entry, FilterState} from './types';
+import type {EntriesByMonth, Entry, FilterState} from './types';
 
 /** Summaries are cached by the identity of the predicate, so reuse one while its inputs last. */
 export type EntryPredicate = (entry: Entry) => boolean;
@@ -13,4 +13,18 @@ export const getFilterPredicate = memoizeByIdentity(
 
 export function combinePredicates(first: EntryPredicate, second: EntryPredicate): EntryPredicate {
   return entry => first(entry) && second(entry);
+}
+
+export function countFilterConditions({raceTypes, venueIds}: FilterState): number {
+  return raceTypes.length + venueIds.length;
+}
+
+export function countMatchingEntries(
+  entriesByMonth: EntriesByMonth,
+  predicate: EntryPredicate,
+): number {
+  return Array.from(entriesByMonth.values()).reduce(
+    (count, entries) => count + entries.filter(predicate).length,
+    0,
+  );
 }

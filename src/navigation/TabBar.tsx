@@ -4,7 +4,7 @@ import {Platform, View} from 'react-native';
 import {AppPressable} from '@components/atoms/AppPressable';
 import {AppText} from '@components/atoms/AppText';
 import {Icon} from '@components/atoms/Icon';
-import {RADIUS} from '@constants/metrics';
+import {RADIUS, TAB_RAIL_WIDTH} from '@constants/metrics';
 import {createThemedStyles} from '@context/ThemeContext';
 import {useWindowLayout} from '@context/useWindowLayout';
 import {TABS} from './tabs';
@@ -21,6 +21,11 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const barStyle = isLandscape
     ? [styles.rail, {paddingLeft: insets.left, marginTop: insets.top, paddingBottom: insets.bottom}]
     : [styles.bottomBar, {paddingBottom: insets.bottom}];
+
+  // In landscape the chart fills the screen and has its own Back button.
+  if (isLandscape && state.routeNames[state.index] === 'Charts') {
+    return null;
+  }
 
   return (
     <View role="tablist" style={barStyle}>
@@ -56,7 +61,12 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.brand,
   },
+  // The navigator's own side position reorders the screens' container, which resets scrolling.
   rail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
     justifyContent: 'center',
     borderTopRightRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
@@ -64,7 +74,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   tab: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2},
   bottomTab: {maxWidth: 130, minHeight: 62, paddingTop: 4},
-  railTab: {width: 76, maxHeight: 84},
+  railTab: {width: TAB_RAIL_WIDTH, maxHeight: 84},
   iconPill: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -45,6 +45,13 @@ export function formatCompactNumber(value: number, language: LanguageCode): stri
   return `${tenths < 1000 ? tenths / 10 : Math.round(magnitude / unit.size)}${unit.suffix}`;
 }
 
+/** Returns the magnitude of a multiple of `step`, abbreviated only as far as it stays exact. */
+export function formatTick(tick: number, step: number, language: LanguageCode): string {
+  const magnitude = Math.abs(tick);
+  const unit = COMPACT_UNITS[language].find(({size}) => magnitude >= size && step * 10 >= size);
+  return unit ? `${magnitude / unit.size}${unit.suffix}` : formatNumber(magnitude);
+}
+
 export function formatRate(percentage: number | null): string {
   if (percentage === null) {
     return NO_RATE;

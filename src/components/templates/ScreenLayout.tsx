@@ -2,12 +2,12 @@ import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {ColorToken} from '@constants/colors';
-import {MAX_LANDSCAPE_WIDTH, MAX_PORTRAIT_WIDTH} from '@constants/metrics';
+import {MAX_LANDSCAPE_WIDTH, MAX_PORTRAIT_WIDTH, TAB_RAIL_WIDTH} from '@constants/metrics';
 import {useTheme} from '@context/ThemeContext';
 import {useWindowLayout} from '@context/useWindowLayout';
 
 interface ScreenLayoutProps {
-  /** The tab bar covers the bottom inset in portrait and the left inset in landscape. */
+  /** The tab bar covers the bottom inset in portrait and overlaps the left edge in landscape. */
   hasTabBar?: boolean;
   /** Keeps the portrait width limit in landscape. */
   isSingleColumn?: boolean;
@@ -24,7 +24,7 @@ export function ScreenLayout(props: PropsWithChildren<ScreenLayoutProps>) {
     paddingTop: insets.top,
     paddingRight: insets.right,
     paddingBottom: hasTabBar && !isLandscape ? 0 : insets.bottom,
-    paddingLeft: hasTabBar && isLandscape ? 0 : insets.left,
+    paddingLeft: insets.left + (hasTabBar && isLandscape ? TAB_RAIL_WIDTH : 0),
   };
   const maxWidth = isLandscape && !isSingleColumn ? MAX_LANDSCAPE_WIDTH : MAX_PORTRAIT_WIDTH;
 

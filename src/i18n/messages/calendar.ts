@@ -17,6 +17,7 @@ export const calendar = defineMessages(
     deleteDayTitle_one: 'Delete {{count, number}} entry?',
     deleteDayTitle_other: 'Delete {{count, number}} entries?',
     deleteDayMessage: 'All entries on {{date}} will be deleted. This cannot be undone.',
+    deleteDayHidden: 'That includes {{hiddenCount, number}} that the filter hides.',
   },
   {
     title: 'カレンダー',
@@ -33,5 +34,6 @@ export const calendar = defineMessages(
     deleteDay: 'この日の記録をすべて削除',
     deleteDayTitle_other: '{{count, number}}件の記録を削除しますか？',
     deleteDayMessage: '{{date}}の記録をすべて削除します。この操作は取り消せません。',
+    deleteDayHidden: '絞り込みで非表示の{{hiddenCount, number}}件も含まれます。',
   },
 );

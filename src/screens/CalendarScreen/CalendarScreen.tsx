@@ -5,6 +5,7 @@ import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {GAP, GUTTER} from '@constants/metrics';
 import {useWindowLayout} from '@context/useWindowLayout';
 import {useEntryCommands} from '@hooks/useEntryCommands';
+import {ActiveFilterChips} from '../common/ActiveFilterChips';
 import {CalendarHeader} from './partials/CalendarHeader';
 import {EmptyDay} from './partials/EmptyDay';
 import {MonthGrid} from './partials/MonthGrid';
@@ -47,6 +48,7 @@ export function CalendarScreen() {
           )}
         </View>
         <View style={[styles.fill, isLandscape && styles.entriesPane]}>
+          <ActiveFilterChips />
           <View style={styles.totals}>
             <MonthTotalsBar
               total={summary.total}
@@ -63,7 +65,7 @@ export function CalendarScreen() {
             onDelete={deleteEntry}
             ListHeaderComponent={isLandscape ? null : monthGrid}
             ListEmptyComponent={
-              <EmptyDay date={selectedDate} isLedgerEmpty={ledger.entriesByMonth.size === 0} />
+              <EmptyDay date={selectedDate} entriesByMonth={ledger.entriesByMonth} />
             }
           />
           <AddEntryButton onPress={() => addEntry(selectedDate)} />

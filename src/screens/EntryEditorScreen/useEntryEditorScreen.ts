@@ -8,8 +8,10 @@ import {useLedgerState, useLedgerStore} from '@context/LedgerStoreContext';
 import {useShowToast} from '@context/ToastContext';
 import {useDialogs} from '@hooks/useDialogs';
 import {useEntryCommands} from '@hooks/useEntryCommands';
+import {useFilterCommands} from '@hooks/useFilterCommands';
 import {useRunWithRetry} from '@hooks/useRunWithRetry';
 import {findEntry} from '@ledger/entries';
+import {getFilterPredicate} from '@ledger/filter';
 import type {DateKey, Entry, RaceType} from '@ledger/types';
 import {findVenueByName} from '@ledger/venues';
 import {createBlankForm, mapEntryToForm} from './mappers';
@@ -25,6 +27,7 @@ export function useEntryEditorScreen() {
   const today = useLedgerState(state => state.today);
   const {requestConfirmation} = useDialogs();
   const {deleteEntry} = useEntryCommands();
+  const {clearFilter} = useFilterCommands();
   const runWithRetry = useRunWithRetry();
   const showToast = useShowToast();
 
@@ -68,7 +71,12 @@ export function useEntryEditorScreen() {
     isSaving.current = entry !== undefined;
     if (entry) {
       closeEditor();
-      if (entry.date !== params.date) {
+      if (!getFilterPredicate(ledger.filter)(entry)) {
+        showToast({
+          message: t('filter.hidesSavedEntry'),
+          action: {label: t('filter.clear'), onPress: clearFilter},
+        });
+      } else if (entry.date !== params.date) {
         showToast({message: t('editor.savedOnDate', {date: formatDateLabel(entry.date, 'short')})});
       }
     }

@@ -1,14 +1,15 @@
 import {faTableList} from '@fortawesome/free-solid-svg-icons/faTableList';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {EmptyCard} from '@components/molecules/EmptyCard';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
-import {SettingsButton} from '@components/molecules/SettingsButton';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {GAP, GUTTER} from '@constants/metrics';
-import {useEntryCommands} from '@hooks/useEntryCommands';
-import {useOpenSettings} from '@hooks/useOpenSettings';
+import {useWindowLayout} from '@context/useWindowLayout';
+import {ActiveFilterChips} from '../common/ActiveFilterChips';
+import {FilterButton} from '../common/FilterButton';
+import {NoResultsCard} from '../common/NoResultsCard';
+import {SettingsButton} from '../common/SettingsButton';
 import {TOTALS_UNITS} from './mappers';
 import {GrandTotalCard} from './partials/GrandTotalCard';
 import {TotalsTable} from './partials/TotalsTable';
@@ -16,41 +17,52 @@ import {useTotalsScreen} from './useTotalsScreen';
 
 export function TotalsScreen() {
   const {t} = useTranslation();
-  const {today, unit, setUnit, listKey, items, raiseRowLimit, grandTotal} = useTotalsScreen();
-  const {addEntry} = useEntryCommands();
-  const openSettings = useOpenSettings();
+  const {isLandscape} = useWindowLayout();
+  const {unit, setUnit, listKey, items, raiseRowLimit, grandTotal} = useTotalsScreen();
+
+  const unitSelector = (
+    <View style={styles.section}>
+      <SegmentedControl
+        label={t('totals.unit')}
+        values={TOTALS_UNITS}
+        selectedValue={unit}
+        getLabel={value => t(`ledger.units.${value}`)}
+        onSelect={setUnit}
+      />
+    </View>
+  );
 
   return (
     <ScreenLayout hasTabBar>
       <ScreenHeader title={t('totals.title')}>
-        <SettingsButton onPress={openSettings} />
+        <FilterButton />
+        <SettingsButton />
       </ScreenHeader>
-      <View style={styles.section}>
-        <SegmentedControl
-          label={t('totals.unit')}
-          values={TOTALS_UNITS}
-          selectedValue={unit}
-          getLabel={value => t(`ledger.units.${value}`)}
-          onSelect={setUnit}
-        />
+      <ActiveFilterChips />
+      {!isLandscape && unitSelector}
+      <View style={[styles.body, isLandscape && styles.panes]}>
+        {items.length > 0 ? (
+          <TotalsTable unit={unit} listKey={listKey} items={items} onEndReached={raiseRowLimit} />
+        ) : (
+          <NoResultsCard icon={faTableList} emptyLedgerTitle={t('totals.empty')} />
+        )}
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={isLandscape ? styles.sidePane : styles.footer}>
+          {isLandscape && unitSelector}
+          <View style={styles.section}>
+            <GrandTotalCard total={grandTotal} />
+          </View>
+        </ScrollView>
       </View>
-      {items.length > 0 ? (
-        <TotalsTable unit={unit} listKey={listKey} items={items} onEndReached={raiseRowLimit} />
-      ) : (
-        <EmptyCard
-          icon={faTableList}
-          title={t('totals.empty')}
-          link={{label: t('entries.add'), onPress: () => addEntry(today)}}
-        />
-      )}
-      <ScrollView style={styles.footer} contentContainerStyle={styles.section}>
-        <GrandTotalCard total={grandTotal} />
-      </ScrollView>
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
   section: {paddingHorizontal: GUTTER, paddingBottom: GAP},
-  footer: {flexGrow: 0},
+  body: {flex: 1},
+  panes: {flexDirection: 'row'},
+  footer: {flexGrow: 0, maxHeight: '60%'},
+  sidePane: {flexGrow: 0, width: '45%', marginLeft: GAP - 2 * GUTTER},
 });

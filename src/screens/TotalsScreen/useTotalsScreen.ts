@@ -5,7 +5,7 @@ import {calculateGrandTotal} from '@ledger/summaries';
 import {buildTotalsItems, type TotalsUnit} from './mappers';
 
 export function useTotalsScreen() {
-  const {ledger, today, months} = useMonthSummaries();
+  const {ledger, months} = useMonthSummaries();
   const [unit, setUnit] = useState<TotalsUnit>('month');
   const listKey = JSON.stringify([unit, ledger.filter]);
   const grandTotal = useMemo(() => calculateGrandTotal(months), [months]);
@@ -22,5 +22,5 @@ export function useTotalsScreen() {
     [months, ledger.venues, unit, rowLimit],
   );
 
-  return {today, unit, setUnit, listKey, items, raiseRowLimit, grandTotal};
+  return {unit, setUnit, listKey, items, raiseRowLimit, grandTotal};
 }

@@ -7,14 +7,13 @@ import {AppPressable} from '@components/atoms/AppPressable';
 import {AppText} from '@components/atoms/AppText';
 import {IconButton} from '@components/atoms/IconButton';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
-import {SettingsButton} from '@components/molecules/SettingsButton';
 import {TOUCH_TARGET} from '@constants/metrics';
 import {useFormatter} from '@context/FormatterContext';
 import {useWindowLayout} from '@context/useWindowLayout';
-import {useOpenSettings} from '@hooks/useOpenSettings';
 import {getMonthKey} from '@ledger/dates';
 import {MAX_DATE, MIN_DATE} from '@ledger/limits';
 import type {MonthKey} from '@ledger/types';
+import {SettingsButton} from '../../common/SettingsButton';
 
 interface CalendarHeaderProps {
   month: MonthKey;
@@ -32,7 +31,6 @@ export function CalendarHeader({
   const {t} = useTranslation();
   const {formatMonthLabel} = useFormatter();
   const {isCompact, isLandscape} = useWindowLayout();
-  const openSettings = useOpenSettings();
 
   const monthSelector = (
     <View style={styles.monthSelector}>
@@ -63,7 +61,7 @@ export function CalendarHeader({
   return (
     <ScreenHeader leading={monthSelector}>
       <IconButton icon={faEllipsisVertical} label={t('calendar.menu')} onPress={onOpenMenu} />
-      <SettingsButton onPress={openSettings} />
+      <SettingsButton />
     </ScreenHeader>
   );
 }

@@ -7,14 +7,15 @@ import {DayHeader} from '@components/molecules/DayHeader';
 import {StatusMessage} from '@components/molecules/StatusMessage';
 import {useFormatter} from '@context/FormatterContext';
 import {useImportFiles} from '@hooks/useImportFiles';
-import type {DateKey} from '@ledger/types';
+import {listEntriesOnDate} from '@ledger/entries';
+import type {DateKey, EntriesByMonth} from '@ledger/types';
 
-export function EmptyDay({date, isLedgerEmpty}: {date: DateKey; isLedgerEmpty: boolean}) {
+export function EmptyDay({date, entriesByMonth}: {date: DateKey; entriesByMonth: EntriesByMonth}) {
   const {t} = useTranslation();
   const {formatDateLabel} = useFormatter();
   const importFiles = useImportFiles();
 
-  if (isLedgerEmpty) {
+  if (entriesByMonth.size === 0) {
     return (
       <StatusMessage
         icon={faFlagCheckered}
@@ -23,11 +24,14 @@ export function EmptyDay({date, isLedgerEmpty}: {date: DateKey; isLedgerEmpty: b
       />
     );
   }
+  const hasHiddenEntries = listEntriesOnDate(entriesByMonth, date).length > 0;
   return (
     <View>
       <DayHeader label={formatDateLabel(date, 'long')} />
       <Card style={styles.card}>
-        <AppText color="textMuted">{t('calendar.noEntriesOnDay')}</AppText>
+        <AppText color="textMuted">
+          {t(hasHiddenEntries ? 'entries.noMatches' : 'calendar.noEntriesOnDay')}
+        </AppText>
       </Card>
     </View>
   );

@@ -75,6 +75,7 @@ export function TotalsTable({unit, listKey, items, onEndReached}: TotalsTablePro
       {columnWidths && <ColumnHeaders unit={unit} columnWidths={columnWidths} />}
       <FlashList
         key={listKey}
+        testID="totals-list"
         data={items}
         renderItem={renderItem}
         keyExtractor={item => item.key}

@@ -1,0 +1,22 @@
+import type {TFunction} from 'i18next';
+import type {EntryScope} from '@ledger/entryScope';
+import type {Venue} from '@ledger/types';
+import {indexVenuesById} from '@ledger/venues';
+import type {Formatter} from './formatter';
+
+export function formatScopeLabel(
+  scope: EntryScope,
+  venues: readonly Venue[],
+  t: TFunction,
+  formatter: Formatter,
+): string {
+  switch (scope.kind) {
+    case 'period':
+      return formatter.formatPeriodLabel(scope.key);
+    case 'raceType':
+      return t(`ledger.raceTypes.${scope.raceType}`);
+    case 'venue':
+      // A scope can outlive its venue, which a merge removes.
+      return indexVenuesById(venues).get(scope.venueId)?.name ?? t('ledger.venue');
+  }
+}
