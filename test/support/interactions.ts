@@ -80,3 +80,17 @@ export async function rotateDevice() {
   act(() => Dimensions.set({window: metrics, screen: metrics}));
   await finishAnimations();
 }
+
+/** Also gives the chart a size, because Jest has no layout engine. */
+export async function openCharts() {
+  await openTab('Charts');
+  await fireLayout(screen.getByTestId('chart'), 346, 400);
+}
+
+export async function applyFilter(...optionNames) {
+  await pressButton('Filter');
+  for (const name of optionNames) {
+    await toggleOption(name);
+  }
+  await pressButton('Apply');
+}

@@ -14,6 +14,9 @@ export const listRowLabels = () => listLabels(/^(?!Month totals|Grand total).*, 
 /** Returns each row's name up to its profit. */
 export const listRowTitles = () => listRowLabels().map(label => label.split(', bought ')[0]);
 
+export const listColumnLabels = () =>
+  within(screen.getByTestId('chart-tiles')).getAllByRole('button').map(getLabel);
+
 export const getMonthTotals = () => within(getButton(/^Month totals/));
 export const getGrandTotal = () => within(screen.getByLabelText(/^Grand total/));
 export const getDayCell = date => getButton(new RegExp(`day, ${date}(,|$)`));

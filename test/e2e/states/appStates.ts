@@ -1,9 +1,7 @@
-import {createDriver, openPreview} from '../support/preview';
+import {createDriver, openPreview, waitForAnimations} from '../support/preview';
 import {ANALYSIS_STATES} from './analysisStates';
 import {RECORDING_STATES} from './recordingStates';
 import {SETTINGS_STATES} from './settingsStates';
-
-const ANIMATION_TIMEOUT_MS = 800;
 
 /** Every screen, sheet, dialog and empty, loading and error state, once per preview scenario. */
 export const APP_STATES = [...RECORDING_STATES, ...ANALYSIS_STATES, ...SETTINGS_STATES].flatMap(
@@ -17,5 +15,5 @@ export async function openState(page, {scenario, time, steps}, language, query) 
   for (const runStep of steps) {
     await runStep(driver);
   }
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await waitForAnimations(page);
 }

@@ -1,3 +1,4 @@
+import {buildBackup, buildDailyEntries} from '../../support/builders';
 import {getEntryRows} from '../support/preview';
 
 // Each function returns a step: a function of the driver.
@@ -33,3 +34,12 @@ export const pickDate = date => async driver => {
 
 export const waitForSheet = () => driver => driver.page.getByRole('dialog').waitFor();
 export const waitForDialog = () => driver => driver.page.getByRole('alertdialog').waitFor();
+
+/** Imports one entry per profit, on consecutive days, and returns to the calendar. */
+export const importDailyProfits = (profits, startDate?) => async driver => {
+  const backup = buildBackup({entries: buildDailyEntries(profits, startDate)});
+  await driver.pressButton('settings.title');
+  await importText('ledger.json', JSON.stringify(backup))(driver);
+  await driver.pressButton('common.done');
+  await driver.pressButton('common.back');
+};

@@ -1,7 +1,8 @@
 import {expect, type Page} from '@playwright/test';
 import {createTranslator} from '@i18n/createTranslator';
 
-export const CURRENT_TIME = '2026-12-27T16:41:00+09:00';
+const ANIMATION_TIMEOUT_MS = 800;
+const CURRENT_TIME = '2026-12-27T16:41:00+09:00';
 
 /** Opens the preview with the clock set to `time`, and waits for the app's first frame. */
 export async function openPreview(
@@ -48,13 +49,18 @@ export function createDriver(page: Page, language) {
 }
 
 /** Scrolls repeatedly, because a long list receives more rows each time that it reaches its end. */
-export async function scrollList(list, offset) {
-  await expect
-    .poll(() =>
-      list.evaluate((element, scrollTop) => {
-        element.scrollTop = scrollTop;
-        return element.scrollTop;
-      }, offset),
-    )
-    .toBe(offset);
+export async function scrollList(list, offset, property = 'scrollTop') {
+  const applyOffset = (element, [name, value]) => Object.assign(element, {[name]: value})[name];
+  await expect.poll(() => list.evaluate(applyOffset, [property, offset])).toBe(offset);
+  await waitForAnimations(list.page());
+}
+
+export function waitForAnimations(page: Page) {
+  return page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+}
+
+export async function rotatePage(page: Page) {
+  const {width, height} = page.viewportSize();
+  await page.setViewportSize({width: height, height: width});
+  await waitForAnimations(page);
 }
