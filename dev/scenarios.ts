@@ -9,7 +9,7 @@ import {generateLedger} from './sampleData/generateLedger';
 import {createMemoryRepository} from './standIns/memoryRepository';
 import {createMemoryStorage} from './standIns/memoryStorage';
 
-const SAMPLE_OPTIONS = {entryCount: 280, dayCount: 456, seed: 1};
+const SAMPLE_OPTIONS = {entryCount: 280, dayCount: 456, seed: 3632};
 const LARGE_OPTIONS = {entryCount: 10_000, dayCount: 3652, seed: 1};
 
 /** Returns the real repository on `storage`, after writing the initial ledger if it has no keys. */

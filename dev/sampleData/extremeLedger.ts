@@ -73,7 +73,18 @@ export function createExtremeLedger(endDate: DateKey, language: LanguageCode): S
       const date = subtractDays(endDate, dayOffset);
       const {id: venueId, raceType} = pickItem(random, venues);
       const createdAt = createTimestamp(date, index);
-      return {id, date, raceType, venueId, ...amounts, memo, createdAt, updatedAt: createdAt};
+      return {
+        id,
+        date,
+        raceType,
+        venueId,
+        ...amounts,
+        memo,
+        raceNumber: 12,
+        betType: 'trifecta',
+        createdAt,
+        updatedAt: createdAt,
+      };
     }),
   );
 

@@ -1,5 +1,5 @@
 import {DEFAULT_DOCUMENTS} from '@ledger/defaults';
-import type {DateKey, Entry, LanguageCode, Venue} from '@ledger/types';
+import {RACE_NUMBERS, type DateKey, type Entry, type LanguageCode, type Venue} from '@ledger/types';
 import type {StoredLedger} from '@services/LedgerRepository';
 import {createTimestamp, isWeekend} from './dates';
 import {generateMemo} from './memos';
@@ -8,6 +8,8 @@ import {createRandomSource, generateId, pickItem, type RandomSource} from './ran
 import {SAMPLE_VENUES} from './venues';
 
 const STAKES = [500, 600, 1000, 1000, 1200, 1500, 1800, 2000, 2000, 2400, 3000, 3000, 3600, 5000];
+const COMMON_BET_TYPES = ['quinella', 'exacta', 'wide', 'trio', 'trifecta'] as const;
+const DETAIL_PROBABILITY = 0.8;
 const HIT_PROBABILITY = 0.3;
 const MIN_ODDS = 1.3;
 const MAX_ODDS = 10;
@@ -51,6 +53,8 @@ function generateEntry(random: RandomSource, venue: Venue, date: DateKey, index:
     bought,
     payout: random() < HIT_PROBABILITY ? Math.round(bought * odds) : 0,
     memo: generateMemo(random, venue.raceType),
+    raceNumber: random() < DETAIL_PROBABILITY ? pickItem(random, RACE_NUMBERS) : undefined,
+    betType: random() < DETAIL_PROBABILITY ? pickItem(random, COMMON_BET_TYPES) : undefined,
     createdAt,
     updatedAt: createdAt,
   };

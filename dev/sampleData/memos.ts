@@ -3,7 +3,6 @@ import {pickInteger, pickItem, type RandomSource} from './random';
 
 const RUNNER_COUNTS: Record<RaceType, number> = {horse: 16, boat: 6, keirin: 9, auto: 8};
 const SELECTION_COUNT = 3;
-const RACES_PER_DAY = 12;
 const EMPTY_MEMO_PROBABILITY = 0.3;
 
 export function generateMemo(random: RandomSource, raceType: RaceType): string {
@@ -15,12 +14,11 @@ export function generateMemo(random: RandomSource, raceType: RaceType): string {
     runnerNumbers.add(pickInteger(random, 1, RUNNER_COUNTS[raceType]));
   }
   const [first, second, third] = runnerNumbers;
-  const raceNumber = pickInteger(random, 1, RACES_PER_DAY);
 
   return pickItem(random, [
     `◎${first} ○${second} ▲${third}`,
     `${first}-${second}-${third}`,
-    `${raceNumber}R ${first}→${second}→${third}`,
-    `${raceNumber}R ◎${first} ○${second}`,
+    `${first}→${second}→${third}`,
+    `◎${first} ○${second}`,
   ]);
 }

@@ -5,11 +5,12 @@ import {useLedgerStore} from '@context/LedgerStoreContext';
 import {useShowOverlay} from '@context/OverlayContext';
 import {useRunWithProgress} from '@context/ProgressContext';
 import {useServices} from '@context/ServicesContext';
-import {readBackup} from '@ledger/backup/readBackup';
+import {isJsonFile, readBackup} from '@ledger/backup/readBackup';
 import type {ImportFile} from '@ledger/ImportFile';
 import type {ImportSource} from '@ledger/importPlan';
 import type {PickedFile} from '@services/FileGateway';
 import {describeImportError} from '@utils/describeImportError';
+import {useCsvPreview} from './useCsvPreview';
 import {useDialogs} from './useDialogs';
 import {useRunWithRetry} from './useRunWithRetry';
 
@@ -22,13 +23,22 @@ export function useImportFiles(): () => Promise<void> {
   const showOverlay = useShowOverlay();
   const runWithProgress = useRunWithProgress();
   const runWithRetry = useRunWithRetry();
+  const previewCsvFiles = useCsvPreview();
   const isRunning = useRef(false);
+
+  function describeFiles(files: readonly ImportFile[]): string {
+    return (files.length === 1 && files[0]?.name) || t('csv.fileCount', {count: files.length});
+  }
 
   /** Resolves with undefined when there is nothing to import. */
   async function readSource(files: readonly ImportFile[]): Promise<ImportSource | undefined> {
     const [firstFile] = files;
     if (!firstFile) {
       return undefined;
+    }
+    const hasJsonFile = (await Promise.all(files.map(isJsonFile))).includes(true);
+    if (!hasJsonFile) {
+      return previewCsvFiles(files, describeFiles(files));
     }
     if (files.length > 1) {
       await showError({
@@ -40,13 +50,13 @@ export function useImportFiles(): () => Promise<void> {
     return runWithProgress(t('importing.reading'), onProgress => readBackup(firstFile, onProgress));
   }
 
-  async function storeSource(source: ImportSource, fileNames: readonly string[]): Promise<void> {
+  async function storeSource(source: ImportSource, filesLabel: string): Promise<void> {
     const outcome = await runWithRetry(() =>
       runWithProgress(t('importing.saving'), () => actions.importEntries(source)),
     );
     if (outcome) {
       showOverlay('sheet', () => (
-        <ImportSummarySheet filesLabel={fileNames.join(', ')} plan={outcome.result} />
+        <ImportSummarySheet filesLabel={filesLabel} plan={outcome.result} />
       ));
     }
   }
@@ -60,10 +70,9 @@ export function useImportFiles(): () => Promise<void> {
     let files: PickedFile[] = [];
     try {
       files = await fileGateway.pickFiles();
-      const fileNames = files.map(file => file.name);
       const source = await readSource(files);
       if (source) {
-        await storeSource(source, fileNames);
+        await storeSource(source, describeFiles(files));
       }
     } catch (error) {
       showError(describeImportError(error, t));

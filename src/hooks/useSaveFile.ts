@@ -6,7 +6,7 @@ import {formatDateKey} from '@ledger/dates';
 import type {ProgressListener} from '@ledger/timeSlicing';
 import {useRunWithRetry} from './useRunWithRetry';
 
-const MIME_TYPES = {json: 'application/json'};
+const MIME_TYPES = {json: 'application/json', csv: 'text/csv'};
 
 interface FileRequest {
   /** The file is named `<baseName>-YYYYMMDD.<extension>`. */

@@ -32,14 +32,19 @@ export function calculateReturnRate({bought, payout}: Amounts): number | null {
   return calculatePercentage(payout, bought);
 }
 
-/** Totals `entries`, which are all on `date`, as one win, loss or draw. */
-export function aggregateDay(date: DateKey, entries: readonly Entry[]): Aggregate {
+export function sumAmounts(entries: readonly Entry[]): Amounts {
   let bought = 0;
   let payout = 0;
   entries.forEach(entry => {
     bought += entry.bought;
     payout += entry.payout;
   });
+  return {bought, payout};
+}
+
+/** Totals `entries`, which are all on `date`, as one win, loss or draw. */
+export function aggregateDay(date: DateKey, entries: readonly Entry[]): Aggregate {
+  const {bought, payout} = sumAmounts(entries);
   const profit = calculateProfit({bought, payout});
   return {
     key: date,

@@ -35,3 +35,18 @@ export function memoizeByIdentity<Argument extends object, Result extends object
     return result;
   };
 }
+
+/** Caches every result, so create one per task. It suits a column whose values repeat. */
+export function memoizeByText<Result, Text extends string = string>(
+  compute: (text: Text) => Result,
+): (text: Text) => Result {
+  const cache = new Map<Text, Result>();
+  return text => {
+    let result = cache.get(text);
+    if (result === undefined) {
+      result = compute(text);
+      cache.set(text, result);
+    }
+    return result;
+  };
+}

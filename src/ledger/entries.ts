@@ -1,13 +1,34 @@
-import {groupItems} from './collections';
+import {groupItems, memoizeByIdentity} from './collections';
 import {getMonthKey} from './dates';
 import {MAX_ENTRY_COUNT} from './limits';
 import {compareText} from './text';
-import type {DateKey, EntriesByMonth, Entry, EntryReference} from './types';
+import type {DateKey, EntriesByMonth, Entry, EntryDraft, EntryReference} from './types';
 
 export class EntryLimitError extends Error {
   constructor(entryCount: number) {
     super(`Entry limit exceeded: maximum ${MAX_ENTRY_COUNT}, received ${entryCount}`);
   }
+}
+
+export function createEntry(
+  draft: EntryDraft,
+  record: Pick<Entry, 'id' | 'venueId' | 'createdAt' | 'updatedAt'>,
+): Entry {
+  const {date, raceType, bought, payout, memo, raceNumber, betType} = draft;
+  const {id, venueId, createdAt, updatedAt} = record;
+  return {
+    id,
+    date,
+    raceType,
+    venueId,
+    bought,
+    payout,
+    memo,
+    raceNumber,
+    betType,
+    createdAt,
+    updatedAt,
+  };
 }
 
 export function groupEntriesByMonth(entries: readonly Entry[]): EntriesByMonth {
@@ -41,6 +62,17 @@ export function sortNewestFirst(entries: readonly Entry[]): Entry[] {
   return [...entries].sort(
     (left, right) => compareText(right.createdAt, left.createdAt) || compareText(right.id, left.id),
   );
+}
+
+function selectLastCreated(entries: readonly Entry[]): Entry {
+  return entries.reduce((last, entry) => (entry.createdAt >= last.createdAt ? entry : last));
+}
+
+const getLastCreatedOfMonth = memoizeByIdentity(selectLastCreated);
+
+export function findLastCreatedEntry(entriesByMonth: EntriesByMonth): Entry | undefined {
+  const candidates = Array.from(entriesByMonth.values(), getLastCreatedOfMonth);
+  return candidates.length > 0 ? selectLastCreated(candidates) : undefined;
 }
 
 /** Throws EntryLimitError when the result would exceed MAX_ENTRY_COUNT. */

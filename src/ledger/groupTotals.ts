@@ -33,3 +33,4 @@ function createGroupTotaler<Key extends string>(getKey: (entry: Entry) => Key) {
 
 export const listRaceTypeTotals = createGroupTotaler(entry => entry.raceType);
 export const listVenueTotals = createGroupTotaler(entry => entry.venueId);
+export const listBetTypeTotals = createGroupTotaler(entry => entry.betType ?? 'none');

@@ -1,14 +1,14 @@
 import type {Aggregate} from './aggregate';
 import type {EntryScope} from './entryScope';
-import {listRaceTypeTotals, listVenueTotals} from './groupTotals';
+import {listBetTypeTotals, listRaceTypeTotals, listVenueTotals} from './groupTotals';
 import {listPeriodTotals, type MonthSummary} from './summaries';
 import {compareText} from './text';
-import type {RaceType, Venue} from './types';
+import {RACE_TYPES, type RaceType, type Venue} from './types';
 import {getVenue} from './venues';
 
 const RANKING_LENGTH = 20;
 
-export const RANKING_DIMENSIONS = ['day', 'month', 'raceType', 'venue'] as const;
+export const RANKING_DIMENSIONS = ['day', 'month', 'raceType', 'venue', 'betType'] as const;
 export type RankingDimension = (typeof RANKING_DIMENSIONS)[number];
 
 export const RANKING_ORDERS = ['top', 'worst'] as const;
@@ -47,6 +47,15 @@ function listCandidates(
         const {raceType, name} = getVenue(venues, venueId);
         return {key: `${raceType}:${name}`, total, scope: {kind: 'venue', venueId}, raceType};
       });
+    case 'betType': {
+      const usedRaceTypes = listRaceTypeTotals(months).map(group => group.key);
+      const namingRaceTypes = RACE_TYPES.filter(raceType => usedRaceTypes.includes(raceType));
+      return listBetTypeTotals(months).flatMap(({key, total}) =>
+        key === 'none'
+          ? []
+          : [{key, total, scope: {kind: 'betType', betType: key, namingRaceTypes}}],
+      );
+    }
   }
 }
 

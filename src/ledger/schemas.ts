@@ -3,7 +3,7 @@ import {isAmount} from './amounts';
 import {isDateKey} from './dates';
 import {MAX_MEMO_LENGTH} from './limits';
 import {isWithinLength} from './text';
-import {RACE_TYPES} from './types';
+import {BET_TYPES, RACE_NUMBERS, RACE_TYPES} from './types';
 import {validateVenueName} from './venues';
 
 // Bounds the size of a stored chunk. A UUID has 36 characters.
@@ -39,6 +39,8 @@ export const entrySchema = v.object({
   bought: amountSchema,
   payout: amountSchema,
   memo: createTextSchema(memo => isWithinLength(memo, MAX_MEMO_LENGTH)),
+  raceNumber: v.optional(v.picklist(RACE_NUMBERS)),
+  betType: v.optional(v.picklist(BET_TYPES)),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });

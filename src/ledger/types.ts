@@ -4,11 +4,33 @@ export type DateKey = string;
 /** A year and month, `YYYY-MM`. */
 export type MonthKey = string;
 
+/** Both dates are included. */
+export interface DateRange {
+  readonly startDate: DateKey;
+  readonly endDate: DateKey;
+}
+
 /** An ISO 8601 date and time. */
 export type Timestamp = string;
 
 export const RACE_TYPES = ['horse', 'boat', 'keirin', 'auto'] as const;
 export type RaceType = (typeof RACE_TYPES)[number];
+
+export const RACE_NUMBERS: readonly number[] = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+
+export const BET_TYPES = [
+  'win',
+  'place',
+  'bracketQuinella',
+  'bracketExacta',
+  'quinella',
+  'exacta',
+  'wide',
+  'trio',
+  'trifecta',
+  'multiRace',
+] as const;
+export type BetType = (typeof BET_TYPES)[number];
 
 export const LANGUAGE_CODES = ['en', 'ja'] as const;
 export type LanguageCode = (typeof LANGUAGE_CODES)[number];
@@ -26,6 +48,8 @@ export interface Entry {
   readonly bought: number;
   readonly payout: number;
   readonly memo: string;
+  readonly raceNumber?: number;
+  readonly betType?: BetType;
   readonly createdAt: Timestamp;
   readonly updatedAt: Timestamp;
 }

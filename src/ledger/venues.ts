@@ -14,7 +14,7 @@ export function validateVenueName(name: string): VenueNameError | undefined {
 }
 
 /** Two venues with the same key are the same venue. */
-export function getVenueKey(raceType: RaceType, name: string): string {
+export function getVenueKey(raceType: string, name: string): string {
   return `${raceType}:${normalizeName(name)}`;
 }
 

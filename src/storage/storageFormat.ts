@@ -4,7 +4,9 @@ import {isDateKey} from '@ledger/dates';
 import {timestampSchema, venueSchema} from '@ledger/schemas';
 import {
   APPEARANCES,
+  BET_TYPES,
   LANGUAGE_PREFERENCES,
+  RACE_NUMBERS,
   RACE_TYPES,
   WEEK_STARTS,
   type Entry,
@@ -71,6 +73,9 @@ export function parseDocuments(values: StoredValues): LedgerDocuments {
   };
 }
 
+const RACE_NUMBER_VALUES = new Set<unknown>([undefined, ...RACE_NUMBERS]);
+const BET_TYPE_VALUES = new Set<unknown>([undefined, ...BET_TYPES]);
+
 /** A type guard, because `entrySchema` is too slow to run on every entry at launch. */
 function isStoredEntry(value: unknown, venuesById: ReadonlyMap<string, Venue>): value is Entry {
   if (typeof value !== 'object' || value === null) {
@@ -87,6 +92,8 @@ function isStoredEntry(value: unknown, venuesById: ReadonlyMap<string, Venue>): 
     isAmount(entry.bought) &&
     isAmount(entry.payout) &&
     typeof entry.memo === 'string' &&
+    RACE_NUMBER_VALUES.has(entry.raceNumber) &&
+    BET_TYPE_VALUES.has(entry.betType) &&
     typeof entry.createdAt === 'string' &&
     typeof entry.updatedAt === 'string'
   );

@@ -1,4 +1,10 @@
-import {addEntries, findEntry, removeEntriesOnDate, removeEntry} from '@ledger/entries';
+import {
+  addEntries,
+  createEntry,
+  findEntry,
+  removeEntriesOnDate,
+  removeEntry,
+} from '@ledger/entries';
 import {planImport, type ImportPlan, type ImportSource} from '@ledger/importPlan';
 import type {DateKey, Entry, EntryDraft, EntryReference, Ledger} from '@ledger/types';
 import {findOrAddVenue} from '@ledger/venues';
@@ -8,16 +14,19 @@ export function createEntryActions(context: ActionContext) {
   const {repository, createId, getTimestamp, runAction, commitChange} = context;
 
   async function saveEntry(ledger: Ledger, draft: EntryDraft, original?: Entry): Promise<Entry> {
-    const {venueName, ...fields} = draft;
-    const {venue, venues} = findOrAddVenue(ledger.venues, draft.raceType, venueName, createId);
+    const {venue, venues} = findOrAddVenue(
+      ledger.venues,
+      draft.raceType,
+      draft.venueName,
+      createId,
+    );
     const timestamp = getTimestamp();
-    const entry: Entry = {
+    const entry = createEntry(draft, {
       id: original?.id ?? createId(),
-      ...fields,
       venueId: venue.id,
       createdAt: original?.createdAt ?? timestamp,
       updatedAt: timestamp,
-    };
+    });
     const otherEntries = original
       ? removeEntry(ledger.entriesByMonth, original)
       : ledger.entriesByMonth;

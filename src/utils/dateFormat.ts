@@ -1,7 +1,7 @@
 import moment from 'moment';
 import 'moment/locale/ja';
 import {getFirstDate, getLocalNoon, getYearKey} from '@ledger/dates';
-import type {DateKey, LanguageCode, MonthKey} from '@ledger/types';
+import type {DateKey, DateRange, LanguageCode, MonthKey} from '@ledger/types';
 
 // Importing a locale makes it the global one.
 moment.locale('en');
@@ -43,6 +43,28 @@ export function createDateFormatter(language: LanguageCode, currentYear: string)
     return applyPattern(date, DATE_PATTERNS[language][style][includesYear ? 1 : 0]);
   }
 
+  /** The year is named once when both dates share it, and not at all by default for this year. */
+  function formatDateRange(
+    {startDate, endDate}: DateRange,
+    includesYear = getYearKey(startDate) !== currentYear,
+  ): string {
+    if (startDate === endDate) {
+      return formatDateLabel(startDate, 'plain', includesYear);
+    }
+    const spansYears = getYearKey(startDate) !== getYearKey(endDate);
+    const start = formatDateLabel(
+      startDate,
+      'plain',
+      spansYears || (includesYear && language === 'ja'),
+    );
+    const end = formatDateLabel(
+      endDate,
+      'plain',
+      spansYears || (includesYear && language === 'en'),
+    );
+    return language === 'ja' ? `${start}〜${end}` : `${start} – ${end}`;
+  }
+
   function formatMonthLabel(month: MonthKey, style: MonthStyle): string {
     return applyPattern(getFirstDate(month), MONTH_PATTERNS[language][style]);
   }
@@ -67,5 +89,12 @@ export function createDateFormatter(language: LanguageCode, currentYear: string)
     return names[weekday] ?? '';
   }
 
-  return {formatDateLabel, formatMonthLabel, formatYearLabel, formatPeriodLabel, formatWeekday};
+  return {
+    formatDateLabel,
+    formatDateRange,
+    formatMonthLabel,
+    formatYearLabel,
+    formatPeriodLabel,
+    formatWeekday,
+  };
 }

@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import {formatBetType} from '@ledger/betTypes';
 import type {EntryScope} from '@ledger/entryScope';
 import type {Venue} from '@ledger/types';
 import {indexVenuesById} from '@ledger/venues';
@@ -18,5 +19,7 @@ export function formatScopeLabel(
     case 'venue':
       // A scope can outlive its venue, which a merge removes.
       return indexVenuesById(venues).get(scope.venueId)?.name ?? t('ledger.venue');
+    case 'betType':
+      return formatBetType(scope.betType, scope.namingRaceTypes, formatter.language);
   }
 }

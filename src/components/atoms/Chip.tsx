@@ -13,6 +13,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   icon?: IconDefinition;
   trailingIcon?: IconDefinition;
+  /** Takes a sixth of the row, so that short labels line up. */
+  isGridCell?: boolean;
 }
 
 export function Chip(props: ChipProps) {
@@ -24,6 +26,7 @@ export function Chip(props: ChipProps) {
     accessibilityLabel,
     icon,
     trailingIcon,
+    isGridCell,
   } = props;
   const styles = useStyles();
   const color = isSelected ? 'onSelected' : 'text';
@@ -34,7 +37,7 @@ export function Chip(props: ChipProps) {
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={{top: 4, bottom: 4}}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}>
+      style={[styles.chip, isSelected && styles.selected, isGridCell && styles.gridCell]}>
       {icon && <Icon icon={icon} color={color} size={16} />}
       <AppText variant="detailStrong" color={color} numberOfLines={1} style={styles.label}>
         {label}
@@ -58,5 +61,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.track,
   },
   selected: {backgroundColor: colors.selected},
+  gridCell: {flexGrow: 1, flexBasis: '14%', minWidth: 0, paddingHorizontal: 0},
   label: {flexShrink: 1},
 }));

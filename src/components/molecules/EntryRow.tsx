@@ -9,6 +9,7 @@ import {calculateProfit} from '@ledger/aggregate';
 import type {Entry} from '@ledger/types';
 import {describeAmounts, joinPhrases} from '@utils/descriptions';
 import {formatNumber} from '@utils/numberFormat';
+import {formatRaceDetails} from '@utils/raceDetails';
 import {AmountText} from '../atoms/AmountText';
 import {AppPressable} from '../atoms/AppPressable';
 import {AppText} from '../atoms/AppText';
@@ -42,9 +43,11 @@ export const EntryRow = memo(function EntryRow({
 }: EntryRowProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const raceDetails = formatRaceDetails(entry, formatter.language);
   const description = joinPhrases([
     venueName,
     t(`ledger.raceTypes.${entry.raceType}`),
+    raceDetails,
     describeAmounts(entry, t, formatter),
     entry.memo,
   ]);
@@ -61,6 +64,9 @@ export const EntryRow = memo(function EntryRow({
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {venueName}
+          {raceDetails !== '' && (
+            <AppText variant="caption" color="textMuted">{`  ${raceDetails}`}</AppText>
+          )}
         </AppText>
         {entry.memo !== '' && (
           <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.memo}>

@@ -2,6 +2,7 @@ export {backup} from './backup';
 export {calendar} from './calendar';
 export {charts} from './charts';
 export {common} from './common';
+export {csv} from './csv';
 export {editor} from './editor';
 export {entries} from './entries';
 export {failure} from './failure';

@@ -1,4 +1,4 @@
-import type {ImportFile} from '../ImportFile';
+import {readPrefix, type ImportFile} from '../ImportFile';
 import type {ImportSource} from '../importPlan';
 import {BYTES_PER_MEBIBYTE, MAX_JSON_FILE_BYTES} from '../limits';
 import {scaleProgress, type ProgressListener} from '../timeSlicing';
@@ -6,7 +6,6 @@ import {decodeBase64, decodeUtf8, type ByteString} from '../utf8';
 import {BackupError} from './BackupError';
 import {parseBackup} from './parseBackup';
 
-const PREFIX_BYTE_COUNT = 1024;
 const READ_BYTE_COUNT = BYTES_PER_MEBIBYTE;
 const JSON_OBJECT_PREFIX = /^(?:\xEF\xBB\xBF)?\s*\{/;
 const TRAILING_MULTIBYTE_SEQUENCE = /[\xC0-\xFF][\x80-\xBF]*$/;
@@ -33,6 +32,11 @@ async function readText(file: ImportFile, onProgress: ProgressListener): Promise
   return textParts.join('');
 }
 
+/** Any other file is read as CSV. */
+export async function isJsonFile(file: ImportFile): Promise<boolean> {
+  return /\.json$/i.test(file.name) || JSON_OBJECT_PREFIX.test(await readPrefix(file));
+}
+
 /** Checks the size and first bytes of `file`, then reads and validates all of it. */
 export async function readBackup(
   file: ImportFile,
@@ -44,7 +48,7 @@ export async function readBackup(
   if (file.byteCount > MAX_JSON_FILE_BYTES) {
     throw new BackupError({code: 'tooLarge'});
   }
-  if (!JSON_OBJECT_PREFIX.test(decodeBase64(await file.readBase64(0, PREFIX_BYTE_COUNT)))) {
+  if (!JSON_OBJECT_PREFIX.test(await readPrefix(file))) {
     throw new BackupError({code: 'notJson'});
   }
   const text = await readText(file, scaleProgress(onProgress, 0, 0.5));

@@ -4,36 +4,68 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import type {TabParamList} from '@constants/routes';
 import {useFocusedLedger} from '@hooks/useFocusedLedger';
 import {useRowLimit} from '@hooks/useRowLimit';
-import {createScopePredicate} from '@ledger/entryScope';
+import {createScopePredicate, type EntryScope} from '@ledger/entryScope';
 import {combinePredicates} from '@ledger/filter';
+import {createSearchPredicate} from '@ledger/search';
 import {calculateGrandTotal, listNewestDays, summarizeMonths} from '@ledger/summaries';
+
+interface Search {
+  query: string;
+  /** The scope in which the search was made. A change of scope ends the search. */
+  scope: EntryScope | undefined;
+}
 
 export function useEntriesScreen() {
   const navigation = useNavigation<NavigationProp<TabParamList, 'Entries'>>();
   const scope = useRoute<RouteProp<TabParamList, 'Entries'>>().params?.scope;
   const {ledger, today, predicate: filterPredicate} = useFocusedLedger();
+  const {entriesByMonth, venues} = ledger;
+  const [search, setSearch] = useState<Search | null>(null);
+  const isSearching = search !== null && search.scope === scope;
+  const query = useDeferredValue(isSearching ? search.query.trim() : '');
 
-  // A new key remounts the list at its top. An edit or a deletion keeps the key and the position.
-  const listKey = JSON.stringify([scope, ledger.filter]);
+  const predicate = useMemo(() => {
+    const predicates = [filterPredicate];
+    if (scope) {
+      predicates.push(createScopePredicate(scope));
+    }
+    if (query !== '') {
+      predicates.push(createSearchPredicate(query, venues));
+    }
+    return predicates.reduce(combinePredicates);
+  }, [filterPredicate, scope, query, venues]);
 
-  const predicate = useMemo(
-    () =>
-      scope ? combinePredicates(filterPredicate, createScopePredicate(scope)) : filterPredicate,
-    [filterPredicate, scope],
-  );
+  // A new key scrolls the list to its top. An edit or a deletion keeps the key and the position.
+  const listKey = JSON.stringify([scope, ledger.filter, query]);
   const months = useMemo(
-    () => summarizeMonths(ledger.entriesByMonth, predicate),
-    [ledger.entriesByMonth, predicate],
+    () => summarizeMonths(entriesByMonth, predicate),
+    [entriesByMonth, predicate],
   );
   const total = useMemo(() => calculateGrandTotal(months), [months]);
   const {rowLimit, raiseRowLimit} = useRowLimit(listKey, total.entryCount);
   const days = useMemo(() => listNewestDays(months, rowLimit), [months, rowLimit]);
 
-  const clearScope = () => navigation.setParams({scope: undefined});
+  function clearScope() {
+    navigation.setParams({scope: undefined});
+    setSearch(null);
+  }
 
-  return {ledger, today, scope, listKey, days, raiseRowLimit, clearScope};
+  return {
+    ledger,
+    today,
+    scope,
+    clearScope,
+    isSearching,
+    query,
+    setQuery: (text: string) => setSearch({query: text, scope}),
+    cancelSearch: () => setSearch(null),
+    listKey,
+    days,
+    total,
+    raiseRowLimit,
+  };
 }

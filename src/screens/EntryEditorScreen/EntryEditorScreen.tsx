@@ -15,6 +15,7 @@ import {DateField} from './partials/DateField';
 import {EditorHeader} from './partials/EditorHeader';
 import {MemoField} from './partials/MemoField';
 import {MemoKeyBar} from './partials/MemoKeyBar';
+import {RaceDetailsField} from './partials/RaceDetailsField';
 import {RaceTypeTiles} from './partials/RaceTypeTiles';
 import {VenueField} from './partials/VenueField';
 import {useEntryEditorScreen} from './useEntryEditorScreen';
@@ -34,15 +35,23 @@ export function EntryEditorScreen() {
   const updateMemo = (memo: string) => updateForm({memo});
   const {trackSelection, insertText} = useMemoInsertion(inputRefs.memo, form.memo, updateMemo);
 
-  const saveButtons: ButtonProps[] = [{label: t('common.save'), onPress: editor.saveAndClose}];
+  const saveButton: ButtonProps = {label: t('common.save'), onPress: editor.saveAndClose};
+  const saveAndNextButton: ButtonProps = {
+    label: t('editor.saveAndNext'),
+    variant: 'secondary',
+    onPress: editor.saveAndContinue,
+  };
+  const saveButtons = editor.isNewEntry ? [saveAndNextButton, saveButton] : [saveButton];
+  // The memo bar takes the footer's space, and landscape has no height for it.
   const hasFooter = !isLandscape && !isMemoFocused;
+  const headerButtons = isLandscape ? saveButtons : [saveButton];
   const paneStyle = [styles.pane, isLandscape && styles.landscapePane];
 
   return (
     <ScreenLayout>
       <EditorHeader
         isNewEntry={editor.isNewEntry}
-        buttons={hasFooter ? [] : saveButtons}
+        buttons={hasFooter ? [] : headerButtons}
         onDelete={editor.deleteAndClose}
       />
       <KeyboardAwareScrollView
@@ -50,7 +59,14 @@ export function EntryEditorScreen() {
         keyboardShouldPersistTaps="handled">
         <View style={[styles.form, isLandscape && styles.landscapeForm]}>
           <View style={paneStyle}>
-            <AmountFields form={form} errors={errors} inputRefs={inputRefs} onChange={updateForm} />
+            <AmountFields
+              form={form}
+              errors={errors}
+              inputRefs={inputRefs}
+              activeField={editor.activeAmountField}
+              onFocus={editor.setActiveAmountField}
+              onChange={updateForm}
+            />
             <RaceTypeTiles selectedRaceType={form.raceType} onSelect={editor.selectRaceType} />
           </View>
           <View style={paneStyle}>
@@ -68,6 +84,7 @@ export function EntryEditorScreen() {
                 today={editor.today}
                 onChange={date => updateForm({date})}
               />
+              <RaceDetailsField details={form} onChange={updateForm} />
             </RowGroup>
             <MemoField
               inputRef={inputRefs.memo}

@@ -1,10 +1,13 @@
 import {useRef, useState} from 'react';
-import type {TextInput} from 'react-native';
+import {Keyboard, type TextInput} from 'react-native';
 import {shallow} from 'zustand/shallow';
 import {validateEntryForm, type EntryForm, type EntryFormErrors} from '@ledger/entryForm';
 import type {EntryDraft} from '@ledger/types';
 
-const TEXT_FIELDS = ['bought', 'payout', 'venueName', 'memo'] as const;
+export const AMOUNT_FIELDS = ['bought', 'payout'] as const;
+export type AmountField = (typeof AMOUNT_FIELDS)[number];
+
+const TEXT_FIELDS = [...AMOUNT_FIELDS, 'venueName', 'memo'] as const;
 
 /** A missing value is reported only after Save; a wrong value is reported as it is entered. */
 function omitRequiredErrors(errors: EntryFormErrors): EntryFormErrors {
@@ -12,9 +15,10 @@ function omitRequiredErrors(errors: EntryFormErrors): EntryFormErrors {
 }
 
 export function useEntryForm(createInitialForm: () => EntryForm) {
-  const [initialForm] = useState(createInitialForm);
+  const [initialForm, setInitialForm] = useState(createInitialForm);
   const [form, setForm] = useState(initialForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [activeAmountField, setActiveAmountField] = useState<AmountField>('bought');
   const inputRefs = {
     bought: useRef<TextInput>(null),
     payout: useRef<TextInput>(null),
@@ -37,8 +41,19 @@ export function useEntryForm(createInitialForm: () => EntryForm) {
     return draft;
   }
 
+  function resetForm(newForm: EntryForm) {
+    Keyboard.dismiss();
+    setInitialForm(newForm);
+    setForm(newForm);
+    setHasSubmitted(false);
+    setActiveAmountField('bought');
+  }
+
   return {
     form,
+    activeAmountField,
+    setActiveAmountField,
+    resetForm,
     errors: hasSubmitted ? errors : omitRequiredErrors(errors),
     hasChanges: !shallow(form, initialForm),
     inputRefs,

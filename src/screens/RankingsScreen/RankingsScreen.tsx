@@ -1,8 +1,10 @@
+import {faTicket} from '@fortawesome/free-solid-svg-icons/faTicket';
 import {faTrophy} from '@fortawesome/free-solid-svg-icons/faTrophy';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '@components/atoms/Chip';
 import {ChipGroup} from '@components/molecules/ChipGroup';
+import {EmptyCard} from '@components/molecules/EmptyCard';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
@@ -19,7 +21,7 @@ import {useRankingsScreen} from './useRankingsScreen';
 export function RankingsScreen() {
   const {t} = useTranslation();
   const {isLandscape} = useWindowLayout();
-  const {venues, dimension, setDimension, order, setOrder, items} = useRankingsScreen();
+  const {venues, dimension, setDimension, order, setOrder, items, hasEntries} = useRankingsScreen();
 
   return (
     <ScreenLayout hasTabBar>
@@ -51,11 +53,17 @@ export function RankingsScreen() {
           </View>
         </View>
         <View style={[styles.fill, isLandscape && styles.listPane]}>
-          {items.length > 0 ? (
+          {items.length > 0 && (
             <RankingList key={`${dimension}:${order}`} items={items} venues={venues} />
-          ) : (
-            <NoResultsCard icon={faTrophy} />
           )}
+          {items.length === 0 && hasEntries && (
+            <EmptyCard
+              icon={faTicket}
+              title={t('rankings.noBetTypes')}
+              message={t('rankings.noBetTypesMessage')}
+            />
+          )}
+          {!hasEntries && <NoResultsCard icon={faTrophy} />}
         </View>
       </View>
     </ScreenLayout>

@@ -12,5 +12,5 @@ export function useRankingsScreen() {
     [months, venues, dimension, order],
   );
 
-  return {venues, dimension, setDimension, order, setOrder, items};
+  return {venues, dimension, setDimension, order, setOrder, items, hasEntries: months.length > 0};
 }

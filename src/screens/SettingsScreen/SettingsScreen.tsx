@@ -1,5 +1,6 @@
 import {faCalendarWeek} from '@fortawesome/free-solid-svg-icons/faCalendarWeek';
 import {faCircleHalfStroke} from '@fortawesome/free-solid-svg-icons/faCircleHalfStroke';
+import {faFileCsv} from '@fortawesome/free-solid-svg-icons/faFileCsv';
 import {faLanguage} from '@fortawesome/free-solid-svg-icons/faLanguage';
 import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import {faYenSign} from '@fortawesome/free-solid-svg-icons/faYenSign';
@@ -21,7 +22,8 @@ const DISPLAY_SETTINGS = [
 export function SettingsScreen() {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
-  const {settings, venueCount, editDisplaySetting, editCurrencyLabel} = useSettingsScreen();
+  const {settings, venueCount, exportCsv, editDisplaySetting, editCurrencyLabel} =
+    useSettingsScreen();
 
   return (
     <ScrollingScreen title={t('settings.title')} onBack={navigation.goBack}>
@@ -39,6 +41,7 @@ export function SettingsScreen() {
           value={settings.currencyLabel}
           onPress={editCurrencyLabel}
         />
+        <ListRow icon={faFileCsv} label={t('csv.exportTitle')} value="CSV" onPress={exportCsv} />
       </RowGroup>
       <RowGroup title={t('settings.displaySection')}>
         {DISPLAY_SETTINGS.map(({name, icon}) => (

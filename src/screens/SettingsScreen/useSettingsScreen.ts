@@ -1,11 +1,15 @@
 import {faYenSign} from '@fortawesome/free-solid-svg-icons/faYenSign';
 import {useTranslation} from 'react-i18next';
-import {useLedgerState} from '@context/LedgerStoreContext';
+import {useFormatter} from '@context/FormatterContext';
 import {useDialogs} from '@hooks/useDialogs';
+import {useFocusedLedger} from '@hooks/useFocusedLedger';
+import {useSaveFile} from '@hooks/useSaveFile';
 import {useUpdateSettings} from '@hooks/useUpdateSettings';
+import {writeCsv} from '@ledger/csv/writeCsv';
 import {MAX_CURRENCY_LABEL_LENGTH} from '@ledger/limits';
 import {isWithinLength} from '@ledger/text';
 import {APPEARANCES, LANGUAGE_PREFERENCES, WEEK_STARTS} from '@ledger/types';
+import {createCsvLabels} from '@utils/csvLabels';
 
 const DISPLAY_SETTING_VALUES = {
   language: LANGUAGE_PREFERENCES,
@@ -15,8 +19,10 @@ const DISPLAY_SETTING_VALUES = {
 
 export function useSettingsScreen() {
   const {t} = useTranslation();
-  const settings = useLedgerState(state => state.ledger.settings);
-  const venueCount = useLedgerState(state => state.ledger.venues.length);
+  const {language} = useFormatter();
+  const {ledger} = useFocusedLedger();
+  const {settings} = ledger;
+  const saveFile = useSaveFile();
   const {requestChoice, requestText} = useDialogs();
   const updateSettings = useUpdateSettings();
 
@@ -55,5 +61,20 @@ export function useSettingsScreen() {
     }
   }
 
-  return {settings, venueCount, editDisplaySetting, editCurrencyLabel};
+  /** A CSV file is not a backup, so it leaves lastExportAt unchanged. */
+  function exportCsv() {
+    return saveFile({
+      baseName: 'ledger',
+      extension: 'csv',
+      writeTextParts: onProgress => writeCsv(ledger, createCsvLabels(language, t), onProgress),
+    });
+  }
+
+  return {
+    settings,
+    venueCount: ledger.venues.length,
+    exportCsv,
+    editDisplaySetting,
+    editCurrencyLabel,
+  };
 }

@@ -1,9 +1,6 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
-import {Card} from '@components/atoms/Card';
-import {StatusMessage} from '@components/molecules/StatusMessage';
-import {GAP, GUTTER} from '@constants/metrics';
+import {EmptyCard} from '@components/molecules/EmptyCard';
 import {useEntryCommands} from '@hooks/useEntryCommands';
 import {useFilterCommands} from '@hooks/useFilterCommands';
 import {useFocusedLedger} from '@hooks/useFocusedLedger';
@@ -14,7 +11,7 @@ interface NoResultsCardProps {
   emptyLedgerTitle?: string;
 }
 
-/** Fills the space of a list or chart that has nothing to show, and offers the next step. */
+/** Says that no entry matches, and offers the next step. */
 export function NoResultsCard({icon, emptyLedgerTitle}: NoResultsCardProps) {
   const {t} = useTranslation();
   const {ledger, today} = useFocusedLedger();
@@ -31,16 +28,5 @@ export function NoResultsCard({icon, emptyLedgerTitle}: NoResultsCardProps) {
           link: {label: t('filter.change'), onPress: openFilterSheet},
         };
 
-  return (
-    <Card style={styles.card}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <StatusMessage icon={icon} {...message} />
-      </ScrollView>
-    </Card>
-  );
+  return <EmptyCard icon={icon} {...message} />;
 }
-
-const styles = StyleSheet.create({
-  card: {flex: 1, marginHorizontal: GUTTER, marginBottom: GAP},
-  content: {flexGrow: 1, justifyContent: 'center'},
-});

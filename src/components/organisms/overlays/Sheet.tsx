@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -31,7 +32,12 @@ export function Sheet({title, accessory, buttons, children}: PropsWithChildren<S
   const dismiss = useDismissOverlay();
 
   const dragDistance = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({transform: [{translateY: dragDistance.get()}]}));
+  const {height: keyboardOffset} = useReanimatedKeyboardAnimation();
+  const positionStyle = useAnimatedStyle(() => ({
+    // The keyboard's offset is the negative of its height.
+    paddingBottom: Math.max(insets.bottom, GAP - keyboardOffset.get()),
+    transform: [{translateY: dragDistance.get()}],
+  }));
   const dragGesture = usePanGesture({
     activeOffsetY: 8,
     onUpdate: event => {
@@ -53,7 +59,7 @@ export function Sheet({title, accessory, buttons, children}: PropsWithChildren<S
       role="dialog"
       aria-modal
       aria-label={title}
-      style={[styles.sheet, {paddingBottom: Math.max(insets.bottom, GAP)}, dragStyle]}>
+      style={[styles.sheet, positionStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <AppPressable

@@ -1,5 +1,6 @@
 import {faFlagCheckered} from '@fortawesome/free-solid-svg-icons/faFlagCheckered';
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
+import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {ADD_BUTTON_CLEARANCE} from '@components/molecules/AddEntryButton';
@@ -9,11 +10,12 @@ import {useImportFiles} from '@hooks/useImportFiles';
 
 interface NoEntriesProps {
   isLedgerEmpty: boolean;
+  query: string;
   /** Undefined when the list has no scope. */
   onClearScope: (() => void) | undefined;
 }
 
-export function NoEntries({isLedgerEmpty, onClearScope}: NoEntriesProps) {
+export function NoEntries({isLedgerEmpty, query, onClearScope}: NoEntriesProps) {
   const {t} = useTranslation();
   const {openFilterSheet} = useFilterCommands();
   const importFiles = useImportFiles();
@@ -26,6 +28,13 @@ export function NoEntries({isLedgerEmpty, onClearScope}: NoEntriesProps) {
         link: {label: t('entries.importRecords'), onPress: importFiles},
       };
     }
+    if (query !== '') {
+      return {
+        icon: faMagnifyingGlass,
+        title: t('entries.noSearchMatches', {query}),
+        message: t('entries.noSearchMatchesMessage'),
+      };
+    }
     const link = onClearScope
       ? {label: t('entries.showAll'), onPress: onClearScope}
       : {label: t('filter.change'), onPress: openFilterSheet};
@@ -33,12 +42,13 @@ export function NoEntries({isLedgerEmpty, onClearScope}: NoEntriesProps) {
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={query === '' ? styles.centered : styles.aboveKeyboard}>
       <StatusMessage {...getMessage()} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, justifyContent: 'center', paddingBottom: ADD_BUTTON_CLEARANCE},
+  aboveKeyboard: {padding: 24},
+  centered: {flexGrow: 1, justifyContent: 'center', paddingBottom: ADD_BUTTON_CLEARANCE},
 });

@@ -1,27 +1,28 @@
-import {useState, type Ref} from 'react';
+import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
 import {Card} from '@components/atoms/Card';
 import {GAP} from '@constants/metrics';
 import {parseAmount} from '@ledger/amounts';
 import type {EntryForm, EntryFormErrors} from '@ledger/entryForm';
-import {regroupAmountInput} from '../mappers';
+import {incrementAmountInput, regroupAmountInput} from '../mappers';
+import {AMOUNT_FIELDS, type AmountField} from '../useEntryForm';
 import {AmountInput} from './AmountInput';
 import {LiveProfit} from './LiveProfit';
-
-const AMOUNT_FIELDS = ['bought', 'payout'] as const;
-type AmountField = (typeof AMOUNT_FIELDS)[number];
+import {QuickAmounts} from './QuickAmounts';
 
 interface AmountFieldsProps {
   form: EntryForm;
   errors: EntryFormErrors;
   inputRefs: Record<AmountField, Ref<TextInput>>;
+  activeField: AmountField;
+  onFocus: (field: AmountField) => void;
   onChange: (changes: Partial<EntryForm>) => void;
 }
 
-export function AmountFields({form, errors, inputRefs, onChange}: AmountFieldsProps) {
+export function AmountFields(props: AmountFieldsProps) {
+  const {form, errors, inputRefs, activeField, onFocus, onChange} = props;
   const {t} = useTranslation();
-  const [activeField, setActiveField] = useState<AmountField>('bought');
 
   return (
     <Card variant="hero" style={styles.card}>
@@ -35,10 +36,16 @@ export function AmountFields({form, errors, inputRefs, onChange}: AmountFieldsPr
             error={errors[field]}
             isActive={field === activeField}
             onChange={text => onChange({[field]: regroupAmountInput(form[field], text)})}
-            onFocus={() => setActiveField(field)}
+            onFocus={() => onFocus(field)}
           />
         ))}
       </View>
+      <QuickAmounts
+        fieldLabel={t(`ledger.${activeField}`)}
+        onAdd={increment =>
+          onChange({[activeField]: incrementAmountInput(form[activeField], increment)})
+        }
+      />
       <LiveProfit
         bought={parseAmount(form.bought).amount}
         payout={parseAmount(form.payout).amount}

@@ -1,16 +1,34 @@
 import {faCircleXmark} from '@fortawesome/free-solid-svg-icons/faCircleXmark';
+import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
 import {useMemo, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type TextInput} from 'react-native';
+import {AppText} from '@components/atoms/AppText';
 import {AppTextInput} from '@components/atoms/AppTextInput';
 import {Chip} from '@components/atoms/Chip';
 import {IconButton} from '@components/atoms/IconButton';
 import {ChipGroup} from '@components/molecules/ChipGroup';
+import {useFormatter} from '@context/FormatterContext';
+import {useShowOverlay} from '@context/OverlayContext';
 import {MAX_VENUE_NAME_LENGTH} from '@ledger/limits';
 import type {Ledger, RaceType} from '@ledger/types';
+import {matchesVenueQuery} from '@ledger/venueCatalog';
+import {listVenueOptions, type VenueOptions} from '@ledger/venueOptions';
 import {findVenueByName, type VenueNameError} from '@ledger/venues';
-import {sortVenuesByRecency} from '@ledger/venueUsage';
 import {FIELD_PADDING, FieldCard} from './FieldCard';
+import {VenueListSheet} from './VenueListSheet';
+
+const MAX_CHIP_COUNT = 12;
+
+/** Returns the first options, or the options that match `text` when it is not one of those. */
+function listChipNames(options: VenueOptions, raceType: RaceType, text: string): string[] {
+  const names = [...options.usedNames, ...options.suggestedNames];
+  const firstNames = names.slice(0, MAX_CHIP_COUNT);
+  if (text === '' || firstNames.includes(text)) {
+    return firstNames;
+  }
+  return names.filter(name => matchesVenueQuery({raceType, name}, text)).slice(0, MAX_CHIP_COUNT);
+}
 
 interface VenueFieldProps {
   inputRef: Ref<TextInput>;
@@ -31,15 +49,18 @@ export function VenueField({
 }: VenueFieldProps) {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
-  const {venues, entriesByMonth} = ledger;
+  const {language} = useFormatter();
+  const showOverlay = useShowOverlay();
   const options = useMemo(
-    () =>
-      sortVenuesByRecency(venues, entriesByMonth).filter(
-        venue => venue.raceType === raceType && !venue.hidden,
-      ),
-    [venues, entriesByMonth, raceType],
+    () => listVenueOptions(ledger, raceType, language),
+    [ledger, raceType, language],
   );
-  const selectedName = findVenueByName(venues, raceType, venueName)?.name;
+  const chipNames = useMemo(
+    () => listChipNames(options, raceType, venueName),
+    [options, raceType, venueName],
+  );
+  const existingVenue = findVenueByName(ledger.venues, raceType, venueName);
+  const selectedName = existingVenue?.name ?? venueName;
   const errorMessages = {
     required: t('editor.venueRequired'),
     tooLong: t('common.tooLong', {maxLength: MAX_VENUE_NAME_LENGTH}),
@@ -49,6 +70,20 @@ export function VenueField({
     onChange(name);
     if (isFocused) {
       Keyboard.dismiss();
+    }
+  }
+
+  async function openVenueList() {
+    const name = await showOverlay<string>('sheet', close => (
+      <VenueListSheet
+        raceType={raceType}
+        options={options}
+        selectedName={selectedName}
+        onSelect={close}
+      />
+    ));
+    if (name !== undefined) {
+      onChange(name);
     }
   }
 
@@ -77,10 +112,21 @@ export function VenueField({
             onPress={() => onChange('')}
           />
         )}
+        <IconButton
+          icon={faListUl}
+          color="action"
+          label={t('editor.allVenues')}
+          onPress={openVenueList}
+        />
       </View>
-      {options.length > 0 && (
-        <ChipGroup key={raceType} overflow="scroll" parentPadding={FIELD_PADDING}>
-          {options.map(({name}) => (
+      {chipNames.length === 0 && !existingVenue && !error && (
+        <AppText variant="detail" color="textMuted" style={styles.hint}>
+          {t('editor.newVenue')}
+        </AppText>
+      )}
+      {chipNames.length > 0 && (
+        <ChipGroup key={chipNames[0]} overflow="scroll" parentPadding={FIELD_PADDING}>
+          {chipNames.map(name => (
             <Chip
               key={name}
               label={name}
@@ -96,5 +142,6 @@ export function VenueField({
 
 const styles = StyleSheet.create({
   inputRow: {flexDirection: 'row', marginRight: -FIELD_PADDING},
+  hint: {paddingVertical: 8.5},
   input: {flex: 1, fontSize: 17, fontWeight: '500'},
 });
