@@ -4,13 +4,15 @@ import {getButton, getField} from './queries';
 
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const ANIMATION_TIMEOUT_MS = 260;
+const ANIMATION_STEP_COUNT = 3;
 
 const user = userEvent.setup();
 
-/** Lets one overlay close and the next one open. */
+/** Lets one overlay close and the next one open. React renders between the steps. */
 export async function finishAnimations() {
-  await act(() => jest.advanceTimersByTimeAsync(ANIMATION_TIMEOUT_MS));
-  await act(() => jest.advanceTimersByTimeAsync(ANIMATION_TIMEOUT_MS));
+  for (let step = 0; step < ANIMATION_STEP_COUNT; step++) {
+    await act(() => jest.advanceTimersByTimeAsync(ANIMATION_TIMEOUT_MS));
+  }
 }
 
 /** Uses fireEvent, because userEvent runs timers outside `act` and leaves their updates unrendered. */

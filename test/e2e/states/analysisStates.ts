@@ -77,6 +77,12 @@ export const ANALYSIS_STATES = [
       selectOption('rankings.orders.worst'),
     ],
   },
+  {name: 'rankings-bet-type', steps: [openRankings, selectOption('rankings.dimensions.betType')]},
+  {
+    name: 'rankings-no-bet-types',
+    scenarios: ['empty'],
+    steps: [importDailyProfits([100]), openRankings, selectOption('rankings.dimensions.betType')],
+  },
   {name: 'filter', scenarios: ['sample', 'extreme', 'empty'], steps: chooseFilter},
   {name: 'filtered-calendar', steps: [...applyFilter, openTab('calendar.title')]},
   {name: 'filtered-entries', steps: [...applyFilter, openTab('entries.title')]},

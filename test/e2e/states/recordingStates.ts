@@ -7,6 +7,7 @@ import {
   pressButtonContaining,
   pressFirstEntry,
   pressRow,
+  selectOption,
   waitForDialog,
 } from './steps';
 
@@ -79,5 +80,36 @@ export const RECORDING_STATES = [
     name: 'editor-save-failure',
     scenarios: ['write-error'],
     steps: [openEntries, pressFirstEntry(), pressButton('common.save'), waitForDialog()],
+  },
+  {
+    name: 'editor-venue-list',
+    steps: [openEditor, selectOption('ledger.raceTypes.boat'), pressButton('editor.allVenues')],
+  },
+  {
+    name: 'editor-venue-search',
+    scenarios: ['empty'],
+    steps: [openEditor, fillField('ledger.venue', 'kyo')],
+  },
+  {
+    name: 'editor-new-venue',
+    scenarios: ['empty'],
+    steps: [openEditor, fillField('ledger.venue', 'Longchamp')],
+  },
+  {
+    name: 'editor-race-details',
+    steps: [openEntries, pressFirstEntry(), pressRow('editor.raceDetails')],
+  },
+  {
+    name: 'editor-saved-and-next',
+    steps: [openEditor, fillField('ledger.bought', '1000'), pressButton('editor.saveAndNext')],
+  },
+  {
+    name: 'entries-search',
+    scenarios: ['sample', 'extreme'],
+    steps: [openEntries, pressButton('entries.search'), fillField('entries.search', '◎')],
+  },
+  {
+    name: 'entries-search-no-matches',
+    steps: [openEntries, pressButton('entries.search'), fillField('entries.search', 'zzz')],
   },
 ];

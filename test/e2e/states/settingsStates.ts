@@ -35,4 +35,24 @@ export const SETTINGS_STATES = [
     steps: [openSettings, importFixture('ledger-sample.json'), waitForSheet()],
   },
   {name: 'import-invalid', steps: [openSettings, importText('notes.json', '{}'), waitForDialog()]},
+  {
+    name: 'import-csv-preview',
+    steps: [openSettings, importFixture('csv/jra-12-columns.csv'), waitForSheet()],
+  },
+  {
+    name: 'import-csv-questions',
+    steps: [
+      openSettings,
+      importText('bets.csv', 'Date,Stake,Payout\n1/2/2024,500,0'),
+      waitForSheet(),
+    ],
+  },
+  {
+    name: 'import-csv-columns',
+    steps: [openSettings, importText('bets.csv', 'When,Out,In\n2024/1/2,500,0'), waitForSheet()],
+  },
+  {
+    name: 'import-csv-error',
+    steps: [openSettings, importFixture('csv/invalid-amount.csv'), waitForDialog()],
+  },
 ];
