@@ -53,6 +53,11 @@ export async function createScenarioRepository(
       return createSeededRepository(createKeyValueStorage(), createSampleLedger);
     case 'sample':
       return createMemoryRepository(createSampleLedger());
+    case 'reminder': {
+      const ledger = createSampleLedger();
+      const unexportedSince = ledger.entries[0]?.createdAt ?? null;
+      return createMemoryRepository({...ledger, settings: {...ledger.settings, unexportedSince}});
+    }
     case 'empty':
       return createMemoryRepository();
     case 'large': {
@@ -77,8 +82,8 @@ export async function createScenarioRepository(
       };
     default:
       throw new Error(
-        'Unknown scenario: expected sample, empty, large, extreme, loading, read-error or ' +
-          `write-error, received ${scenario}`,
+        'Unknown scenario: expected sample, reminder, empty, large, extreme, loading, read-error ' +
+          `or write-error, received ${scenario}`,
       );
   }
 }

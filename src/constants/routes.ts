@@ -15,6 +15,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** Edits the referenced entry, or adds one on `date`. */
   EntryEditor: EntryReference | {date: DateKey};
+  Insights: undefined;
   Settings: undefined;
   Venues: undefined;
 };

@@ -1,14 +1,14 @@
 import {useLedgerStore} from '@context/LedgerStoreContext';
 import {useServices} from '@context/ServicesContext';
 import {writeBackup} from '@ledger/backup/writeBackup';
+import {useRunWithRetry} from './useRunWithRetry';
 import {useSaveFile} from './useSaveFile';
-import {useUpdateSettings} from './useUpdateSettings';
 
 export function useExportBackup(): () => Promise<void> {
   const {clock} = useServices();
   const store = useLedgerStore();
   const saveFile = useSaveFile();
-  const updateSettings = useUpdateSettings();
+  const runWithRetry = useRunWithRetry();
 
   return async () => {
     const {ledger} = store.state.getState();
@@ -19,7 +19,7 @@ export function useExportBackup(): () => Promise<void> {
       writeTextParts: onProgress => writeBackup(ledger, exportedAt, onProgress),
     });
     if (isSaved) {
-      await updateSettings({lastExportAt: exportedAt});
+      await runWithRetry(() => store.actions.recordExport(ledger, exportedAt));
     }
   };
 }

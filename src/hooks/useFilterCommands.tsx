@@ -14,10 +14,11 @@ export function useFilterCommands() {
   const clearFilter = () => applyFilter(EMPTY_FILTER);
 
   async function openFilterSheet() {
-    const {ledger} = store.state.getState();
+    const {ledger, today} = store.state.getState();
     await showOverlay('sheet', close => (
       <LedgerFilterSheet
         ledger={ledger}
+        today={today}
         onClear={clearFilter}
         onApply={filter => {
           close();

@@ -28,5 +28,5 @@ export function useFocusedLedger() {
     return lastFocusedState.current;
   });
 
-  return {ledger, today, predicate: getFilterPredicate(ledger.filter)};
+  return {ledger, today, predicate: getFilterPredicate(ledger.filter, today)};
 }

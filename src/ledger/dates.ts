@@ -1,6 +1,6 @@
 import moment from 'moment';
 import {MAX_DATE, MIN_DATE} from './limits';
-import type {DateKey, MonthKey, Timestamp, WeekStart} from './types';
+import type {DateKey, DateRange, MonthKey, Timestamp, WeekStart} from './types';
 
 const DATE_KEY_FORMAT = 'YYYY-MM-DD';
 const MONTH_KEY_FORMAT = 'YYYY-MM';
@@ -54,6 +54,25 @@ export function addMonths(month: MonthKey, monthCount: number): MonthKey {
 
 export function countDaysBetween(startDate: DateKey, endDate: DateKey): number {
   return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+}
+
+/** February 29 becomes February 28. */
+export function subtractYear(date: DateKey): DateKey {
+  return moment.utc(date).subtract(1, 'year').format(DATE_KEY_FORMAT);
+}
+
+export function isInRange(date: DateKey, {startDate, endDate}: DateRange): boolean {
+  return date >= startDate && date <= endDate;
+}
+
+/** Returns the part of its month that has passed by the end of `date`. */
+export function getMonthFraction(date: DateKey): number {
+  return getDayOfMonth(date) / moment.utc(date).daysInMonth();
+}
+
+/** Returns 0 for Sunday. `Date` reads a date key as midnight UTC. */
+export function getWeekday(date: DateKey): number {
+  return new Date(date).getUTCDay();
 }
 
 /** Returns weekday numbers (0 is Sunday) in display order. */

@@ -1,6 +1,6 @@
 import type {FilterState, LedgerDocuments, Settings} from './types';
 
-export const EMPTY_FILTER: FilterState = {raceTypes: [], venueIds: []};
+export const EMPTY_FILTER: FilterState = {period: {kind: 'all'}, raceTypes: [], venueIds: []};
 
 export const DEFAULT_SETTINGS: Settings = {
   currencyLabel: '¥',
@@ -8,6 +8,9 @@ export const DEFAULT_SETTINGS: Settings = {
   language: 'system',
   appearance: 'system',
   weekStart: 'sunday',
+  monthlyLimit: null,
+  unexportedSince: null,
+  reminderDismissedAt: null,
 };
 
 export const DEFAULT_DOCUMENTS: LedgerDocuments = {

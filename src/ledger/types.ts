@@ -69,8 +69,14 @@ export interface Venue {
   readonly hidden: boolean;
 }
 
+export const PRESET_PERIOD_KINDS = ['all', 'thisYear', 'thisMonth'] as const;
+export const PERIOD_KINDS = [...PRESET_PERIOD_KINDS, 'custom'] as const;
+export type FilterPeriod =
+  {readonly kind: (typeof PRESET_PERIOD_KINDS)[number]} | ({readonly kind: 'custom'} & DateRange);
+
 /** An empty array matches every value. */
 export interface FilterState {
+  readonly period: FilterPeriod;
   readonly raceTypes: readonly RaceType[];
   readonly venueIds: readonly string[];
 }
@@ -81,6 +87,10 @@ export interface Settings {
   readonly language: (typeof LANGUAGE_PREFERENCES)[number];
   readonly appearance: (typeof APPEARANCES)[number];
   readonly weekStart: WeekStart;
+  readonly monthlyLimit: number | null;
+  /** The time of the first change to entries or venues that no export holds. */
+  readonly unexportedSince: Timestamp | null;
+  readonly reminderDismissedAt: Timestamp | null;
 }
 
 /** Everything that is stored besides the entries. */

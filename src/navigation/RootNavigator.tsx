@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import type {RootStackParamList} from '@constants/routes';
 import {useTheme} from '@context/ThemeContext';
 import {EntryEditorScreen} from '@screens/EntryEditorScreen/EntryEditorScreen';
+import {InsightsScreen} from '@screens/InsightsScreen/InsightsScreen';
 import {SettingsScreen} from '@screens/SettingsScreen/SettingsScreen';
 import {VenuesScreen} from '@screens/VenuesScreen/VenuesScreen';
 import {TabNavigator} from './TabNavigator';
@@ -27,6 +28,7 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* A card, because a native modal would cover the app's own dialogs. */}
         <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+        <Stack.Screen name="Insights" component={InsightsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Venues" component={VenuesScreen} />
       </Stack.Navigator>

@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 import {isAmount} from '@ledger/amounts';
 import {isDateKey} from '@ledger/dates';
-import {timestampSchema, venueSchema} from '@ledger/schemas';
+import {EMPTY_FILTER} from '@ledger/defaults';
+import {amountSchema, dateKeySchema, timestampSchema, venueSchema} from '@ledger/schemas';
 import {
   APPEARANCES,
   BET_TYPES,
   LANGUAGE_PREFERENCES,
+  PRESET_PERIOD_KINDS,
   RACE_NUMBERS,
   RACE_TYPES,
   WEEK_STARTS,
@@ -37,9 +39,18 @@ const settingsSchema = v.object({
   language: v.picklist(LANGUAGE_PREFERENCES),
   appearance: v.picklist(APPEARANCES),
   weekStart: v.picklist(WEEK_STARTS),
+  monthlyLimit: v.nullish(amountSchema, null),
+  unexportedSince: v.nullish(timestampSchema, null),
+  reminderDismissedAt: v.nullish(timestampSchema, null),
 });
 
+const periodSchema = v.union([
+  v.object({kind: v.picklist(PRESET_PERIOD_KINDS)}),
+  v.object({kind: v.literal('custom'), startDate: dateKeySchema, endDate: dateKeySchema}),
+]);
+
 const filterSchema = v.object({
+  period: v.optional(periodSchema, EMPTY_FILTER.period),
   raceTypes: v.array(v.picklist(RACE_TYPES)),
   venueIds: v.array(v.string()),
 });

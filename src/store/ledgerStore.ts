@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {trackUnexportedChange} from '@ledger/backup/backupReminder';
 import {formatDateKey} from '@ledger/dates';
 import {DEFAULT_DOCUMENTS} from '@ledger/defaults';
 import {groupEntriesByMonth} from '@ledger/entries';
@@ -22,6 +23,7 @@ type StoreServices = Pick<Services, 'repository' | 'clock' | 'createId'>;
 
 export function createLedgerStore({repository, clock, createId}: StoreServices) {
   const getToday = () => formatDateKey(clock.getCurrentTime());
+  const getTimestamp = () => clock.getCurrentTime().toISOString();
   const enqueueTask = createTaskQueue();
   const state = createStore<LedgerState>(() => ({
     loadStatus: 'loading',
@@ -32,7 +34,7 @@ export function createLedgerStore({repository, clock, createId}: StoreServices) 
   const context: ActionContext = {
     repository,
     createId,
-    getTimestamp: () => clock.getCurrentTime().toISOString(),
+    getTimestamp,
 
     runAction: action =>
       enqueueTask(() => {
@@ -43,8 +45,9 @@ export function createLedgerStore({repository, clock, createId}: StoreServices) 
         return action(ledger);
       }),
 
-    async commitChange(ledger, write = documents => repository.upsert([], documents)) {
+    async commitChange(changedLedger, write = documents => repository.upsert([], documents)) {
       const previousLedger = state.getState().ledger;
+      const ledger = trackUnexportedChange(previousLedger, changedLedger, getTimestamp());
       state.setState({ledger});
       try {
         await write({venues: ledger.venues, settings: ledger.settings, filter: ledger.filter});

@@ -14,6 +14,13 @@ export function formatScopeLabel(
   switch (scope.kind) {
     case 'period':
       return formatter.formatPeriodLabel(scope.key);
+    case 'dateRange':
+      return formatter.formatDateRange(scope.range, true);
+    case 'weekday':
+      return formatter.formatWeekday(scope.weekday, 'long');
+    case 'hits':
+    case 'bestEntry':
+      return t(`insights.${scope.kind}`);
     case 'raceType':
       return t(`ledger.raceTypes.${scope.raceType}`);
     case 'venue':

@@ -3,6 +3,10 @@ import {defineMessages} from '../defineMessages';
 export const filter = defineMessages(
   {
     title: 'Filter',
+    period: 'Period',
+    periods: {all: 'All time', thisYear: 'This year', thisMonth: 'This month', custom: 'Custom'},
+    startDate: 'From',
+    endDate: 'To',
     apply: 'Apply',
     clear: 'Clear',
     change: 'Change filter',
@@ -13,6 +17,10 @@ export const filter = defineMessages(
   },
   {
     title: '絞り込み',
+    period: '期間',
+    periods: {all: '全期間', thisYear: '今年', thisMonth: '今月', custom: '期間を指定'},
+    startDate: '開始日',
+    endDate: '終了日',
     apply: '適用',
     clear: 'クリア',
     change: '条件を変更',

@@ -6,6 +6,7 @@ import {GAP, GUTTER} from '@constants/metrics';
 import {useWindowLayout} from '@context/useWindowLayout';
 import {useEntryCommands} from '@hooks/useEntryCommands';
 import {ActiveFilterChips} from '../common/ActiveFilterChips';
+import {BackupReminder} from './partials/BackupReminder';
 import {CalendarHeader} from './partials/CalendarHeader';
 import {EmptyDay} from './partials/EmptyDay';
 import {MonthGrid} from './partials/MonthGrid';
@@ -49,13 +50,18 @@ export function CalendarScreen() {
         </View>
         <View style={[styles.fill, isLandscape && styles.entriesPane]}>
           <ActiveFilterChips />
-          <View style={styles.totals}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.totalsViewport}
+            contentContainerStyle={styles.totals}>
             <MonthTotalsBar
               total={summary.total}
+              limitUsage={calendar.limitUsage}
+              today={calendar.today}
               isExpanded={isExpanded}
               onPress={toggleExpansion}
             />
-          </View>
+          </ScrollView>
           <EntryList
             ref={listRef}
             days={calendar.selectedDays}
@@ -63,7 +69,12 @@ export function CalendarScreen() {
             dateStyle="long"
             onEdit={editEntry}
             onDelete={deleteEntry}
-            ListHeaderComponent={isLandscape ? null : monthGrid}
+            ListHeaderComponent={
+              <>
+                {calendar.isBackupDue && <BackupReminder />}
+                {!isLandscape && monthGrid}
+              </>
+            }
             ListEmptyComponent={
               <EmptyDay date={selectedDate} entriesByMonth={ledger.entriesByMonth} />
             }
@@ -81,5 +92,7 @@ const styles = StyleSheet.create({
   gridPane: {flex: 1.04},
   gridContent: {paddingLeft: GAP},
   entriesPane: {paddingTop: GAP},
+  // Leaves room for entries when large text or long amounts make the bar tall.
+  totalsViewport: {flexGrow: 0, flexShrink: 0, maxHeight: '66%'},
   totals: {paddingHorizontal: GUTTER, paddingBottom: GAP},
 });

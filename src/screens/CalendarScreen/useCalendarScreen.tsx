@@ -1,7 +1,9 @@
 import {useCallback, useMemo} from 'react';
 import {useShowOverlay} from '@context/OverlayContext';
 import {useFocusedLedger} from '@hooks/useFocusedLedger';
+import {isBackupReminderDue} from '@ledger/backup/backupReminder';
 import {getMonthKey} from '@ledger/dates';
+import {calculateLimitUsage} from '@ledger/monthlyLimit';
 import {summarizeMonth} from '@ledger/summaries';
 import type {DateKey, MonthKey} from '@ledger/types';
 import {MonthPickerSheet} from './partials/MonthPickerSheet';
@@ -55,6 +57,8 @@ export function useCalendarScreen() {
     today,
     summary,
     selectedDays,
+    limitUsage: calculateLimitUsage(ledger, month),
+    isBackupDue: isBackupReminderDue(ledger, today),
     handleDayLongPress,
     openMenu,
     openMonthPicker,

@@ -6,8 +6,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {ButtonProps} from '@components/atoms/Button';
 import {ButtonRow} from '@components/molecules/ButtonRow';
 import {RowGroup} from '@components/molecules/RowGroup';
+import {Pane, Panes} from '@components/templates/Panes';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
-import {GAP, GUTTER} from '@constants/metrics';
+import {GUTTER} from '@constants/metrics';
 import {createThemedStyles} from '@context/ThemeContext';
 import {useWindowLayout} from '@context/useWindowLayout';
 import {AmountFields} from './partials/AmountFields';
@@ -45,7 +46,6 @@ export function EntryEditorScreen() {
   // The memo bar takes the footer's space, and landscape has no height for it.
   const hasFooter = !isLandscape && !isMemoFocused;
   const headerButtons = isLandscape ? saveButtons : [saveButton];
-  const paneStyle = [styles.pane, isLandscape && styles.landscapePane];
 
   return (
     <ScreenLayout>
@@ -57,19 +57,20 @@ export function EntryEditorScreen() {
       <KeyboardAwareScrollView
         bottomOffset={isLandscape ? CURSOR_CLEARANCE.landscape : CURSOR_CLEARANCE.portrait}
         keyboardShouldPersistTaps="handled">
-        <View style={[styles.form, isLandscape && styles.landscapeForm]}>
-          <View style={paneStyle}>
+        <Panes>
+          <Pane>
             <AmountFields
               form={form}
               errors={errors}
+              limitWarning={editor.limitWarning}
               inputRefs={inputRefs}
               activeField={editor.activeAmountField}
               onFocus={editor.setActiveAmountField}
               onChange={updateForm}
             />
             <RaceTypeTiles selectedRaceType={form.raceType} onSelect={editor.selectRaceType} />
-          </View>
-          <View style={paneStyle}>
+          </Pane>
+          <Pane>
             <VenueField
               inputRef={inputRefs.venueName}
               ledger={editor.ledger}
@@ -95,8 +96,8 @@ export function EntryEditorScreen() {
               onFocusChange={setIsMemoFocused}
               onSelectionChange={trackSelection}
             />
-          </View>
-        </View>
+          </Pane>
+        </Panes>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{opened: insets.bottom}}>
         {isMemoFocused && <MemoKeyBar onInsert={insertText} />}
@@ -111,9 +112,5 @@ export function EntryEditorScreen() {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  form: {gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GAP},
-  landscapeForm: {flexDirection: 'row'},
-  pane: {gap: GAP},
-  landscapePane: {flex: 1},
   footer: {paddingHorizontal: GUTTER, paddingVertical: 8, backgroundColor: colors.background},
 }));

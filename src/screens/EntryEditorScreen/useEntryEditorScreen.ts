@@ -6,7 +6,10 @@ import {useFormatter} from '@context/FormatterContext';
 import {useEntryCommands} from '@hooks/useEntryCommands';
 import {useFocusedLedger} from '@hooks/useFocusedLedger';
 import {calculateProfit} from '@ledger/aggregate';
+import {parseAmount} from '@ledger/amounts';
+import {getMonthKey} from '@ledger/dates';
 import {findEntry} from '@ledger/entries';
+import {calculateLimitExcess} from '@ledger/monthlyLimit';
 import type {RaceType} from '@ledger/types';
 import {changeRaceType, createNewForm, createNextForm, mapEntryToForm} from './mappers';
 import {useDiscardGuard} from './useDiscardGuard';
@@ -15,7 +18,7 @@ import {useSaveEntry} from './useSaveEntry';
 
 export function useEntryEditorScreen() {
   const {t} = useTranslation();
-  const {formatDateLabel, formatSignedMoney} = useFormatter();
+  const {formatDateLabel, formatMoney, formatMonthLabel, formatSignedMoney} = useFormatter();
   const {params} = useRoute<RouteProp<RootStackParamList, 'EntryEditor'>>();
   const {ledger, today} = useFocusedLedger();
   const {deleteEntry} = useEntryCommands();
@@ -65,10 +68,24 @@ export function useEntryEditorScreen() {
   const selectRaceType = (raceType: RaceType) =>
     updateForm(changeRaceType(form, raceType, ledger.venues));
 
+  const limitExcess = calculateLimitExcess(
+    ledger,
+    {date: form.date, bought: parseAmount(form.bought).amount ?? 0},
+    original,
+  );
+  const limitWarning =
+    limitExcess > 0
+      ? t('limit.entryWarning', {
+          month: formatMonthLabel(getMonthKey(form.date), 'long'),
+          amount: formatMoney(limitExcess),
+        })
+      : undefined;
+
   return {
     ...formState,
     ledger,
     today,
+    limitWarning,
     isNewEntry: !original,
     selectRaceType,
     saveAndClose,

@@ -1,6 +1,7 @@
 import {faCalendarWeek} from '@fortawesome/free-solid-svg-icons/faCalendarWeek';
 import {faCircleHalfStroke} from '@fortawesome/free-solid-svg-icons/faCircleHalfStroke';
 import {faFileCsv} from '@fortawesome/free-solid-svg-icons/faFileCsv';
+import {faGaugeHigh} from '@fortawesome/free-solid-svg-icons/faGaugeHigh';
 import {faLanguage} from '@fortawesome/free-solid-svg-icons/faLanguage';
 import {faLocationDot} from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import {faYenSign} from '@fortawesome/free-solid-svg-icons/faYenSign';
@@ -8,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/molecules/ListRow';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {ScrollingScreen} from '@components/templates/ScrollingScreen';
+import {useFormatter} from '@context/FormatterContext';
 import {useRootNavigation} from '@hooks/useRootNavigation';
 import {formatNumber} from '@utils/numberFormat';
 import {BackupCard} from './partials/BackupCard';
@@ -21,8 +23,9 @@ const DISPLAY_SETTINGS = [
 
 export function SettingsScreen() {
   const {t} = useTranslation();
+  const {formatMoney} = useFormatter();
   const navigation = useRootNavigation();
-  const {settings, venueCount, exportCsv, editDisplaySetting, editCurrencyLabel} =
+  const {settings, venueCount, exportCsv, editMonthlyLimit, editDisplaySetting, editCurrencyLabel} =
     useSettingsScreen();
 
   return (
@@ -40,6 +43,14 @@ export function SettingsScreen() {
           label={t('settings.currencyLabel')}
           value={settings.currencyLabel}
           onPress={editCurrencyLabel}
+        />
+        <ListRow
+          icon={faGaugeHigh}
+          label={t('limit.title')}
+          value={
+            settings.monthlyLimit === null ? t('limit.none') : formatMoney(settings.monthlyLimit)
+          }
+          onPress={editMonthlyLimit}
         />
         <ListRow icon={faFileCsv} label={t('csv.exportTitle')} value="CSV" onPress={exportCsv} />
       </RowGroup>

@@ -1,3 +1,4 @@
+import {faGaugeHigh} from '@fortawesome/free-solid-svg-icons/faGaugeHigh';
 import {faYenSign} from '@fortawesome/free-solid-svg-icons/faYenSign';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '@context/FormatterContext';
@@ -5,6 +6,7 @@ import {useDialogs} from '@hooks/useDialogs';
 import {useFocusedLedger} from '@hooks/useFocusedLedger';
 import {useSaveFile} from '@hooks/useSaveFile';
 import {useUpdateSettings} from '@hooks/useUpdateSettings';
+import {parseAmount} from '@ledger/amounts';
 import {writeCsv} from '@ledger/csv/writeCsv';
 import {MAX_CURRENCY_LABEL_LENGTH} from '@ledger/limits';
 import {isWithinLength} from '@ledger/text';
@@ -61,6 +63,28 @@ export function useSettingsScreen() {
     }
   }
 
+  function validateLimit(text: string): string | undefined {
+    const {error} = parseAmount(text);
+    return error && t(`ledger.amountErrors.${error}`);
+  }
+
+  async function editMonthlyLimit() {
+    const text = await requestText({
+      icon: faGaugeHigh,
+      title: t('limit.title'),
+      message: t('limit.message'),
+      label: t('limit.title'),
+      initialText: String(settings.monthlyLimit ?? ''),
+      placeholder: t('limit.none'),
+      keyboardType: 'number-pad',
+      validateText: validateLimit,
+    });
+    if (text !== undefined) {
+      // A limit of 0 is a month without bets. Only a blank field removes the limit.
+      await updateSettings({monthlyLimit: text.trim() === '' ? null : parseAmount(text).amount});
+    }
+  }
+
   /** A CSV file is not a backup, so it leaves lastExportAt unchanged. */
   function exportCsv() {
     return saveFile({
@@ -74,6 +98,7 @@ export function useSettingsScreen() {
     settings,
     venueCount: ledger.venues.length,
     exportCsv,
+    editMonthlyLimit,
     editDisplaySetting,
     editCurrencyLabel,
   };

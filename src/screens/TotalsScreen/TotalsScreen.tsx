@@ -1,11 +1,14 @@
+import {faLightbulb} from '@fortawesome/free-solid-svg-icons/faLightbulb';
 import {faTableList} from '@fortawesome/free-solid-svg-icons/faTableList';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {Button} from '@components/atoms/Button';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {GAP, GUTTER} from '@constants/metrics';
 import {useWindowLayout} from '@context/useWindowLayout';
+import {useRootNavigation} from '@hooks/useRootNavigation';
 import {ActiveFilterChips} from '../common/ActiveFilterChips';
 import {FilterButton} from '../common/FilterButton';
 import {NoResultsCard} from '../common/NoResultsCard';
@@ -17,7 +20,8 @@ import {useTotalsScreen} from './useTotalsScreen';
 
 export function TotalsScreen() {
   const {t} = useTranslation();
-  const {isLandscape} = useWindowLayout();
+  const {isLandscape, isCompact} = useWindowLayout();
+  const navigation = useRootNavigation();
   const {unit, setUnit, listKey, items, raiseRowLimit, grandTotal} = useTotalsScreen();
 
   const unitSelector = (
@@ -35,6 +39,13 @@ export function TotalsScreen() {
   return (
     <ScreenLayout hasTabBar>
       <ScreenHeader title={t('totals.title')}>
+        <Button
+          icon={isCompact ? undefined : faLightbulb}
+          label={t('insights.title')}
+          variant="tinted"
+          size="small"
+          onPress={() => navigation.navigate('Insights')}
+        />
         <FilterButton />
         <SettingsButton />
       </ScreenHeader>

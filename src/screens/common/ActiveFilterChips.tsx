@@ -5,8 +5,10 @@ import {Chip} from '@components/atoms/Chip';
 import {LinkButton} from '@components/atoms/LinkButton';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {GAP, GUTTER} from '@constants/metrics';
+import {useFormatter} from '@context/FormatterContext';
 import {useFilterCommands} from '@hooks/useFilterCommands';
 import {useFocusedLedger} from '@hooks/useFocusedLedger';
+import {EMPTY_FILTER} from '@ledger/defaults';
 import {toggleRaceType, toggleVenue} from '@ledger/filterEditing';
 
 interface Condition {
@@ -18,6 +20,8 @@ interface Condition {
 export function ActiveFilterChips({scopeCondition}: {scopeCondition?: Condition}) {
   const {t} = useTranslation();
   const {filter, venues} = useFocusedLedger().ledger;
+  const {period} = filter;
+  const {formatDateRange} = useFormatter();
   const {applyFilter, clearFilter} = useFilterCommands();
 
   const filterConditions: Condition[] = [
@@ -32,6 +36,15 @@ export function ActiveFilterChips({scopeCondition}: {scopeCondition?: Condition}
         onRemove: () => applyFilter(toggleVenue(filter, venue.id)),
       })),
   ];
+  if (period.kind !== 'all') {
+    filterConditions.unshift({
+      label:
+        period.kind === 'custom'
+          ? formatDateRange(period, true)
+          : t(`filter.periods.${period.kind}`),
+      onRemove: () => applyFilter({...filter, period: EMPTY_FILTER.period}),
+    });
+  }
   const conditions = scopeCondition ? [scopeCondition, ...filterConditions] : filterConditions;
   if (conditions.length === 0) {
     return null;

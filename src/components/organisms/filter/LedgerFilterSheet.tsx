@@ -4,23 +4,25 @@ import {RACE_TYPE_ICONS} from '@constants/raceTypeIcons';
 import {EMPTY_FILTER} from '@ledger/defaults';
 import {countMatchingEntries, getFilterPredicate} from '@ledger/filter';
 import {listSelectableVenues, toggleRaceType, toggleVenue} from '@ledger/filterEditing';
-import {RACE_TYPES, type FilterState, type Ledger} from '@ledger/types';
+import {RACE_TYPES, type DateKey, type FilterState, type Ledger} from '@ledger/types';
 import {groupVenuesByRaceType} from '@ledger/venues';
 import {AppText} from '../../atoms/AppText';
 import {Chip} from '../../atoms/Chip';
 import {ChipSection} from '../../molecules/ChipSection';
 import {Sheet} from '../overlays/Sheet';
+import {PeriodField} from './PeriodField';
 
 interface LedgerFilterSheetProps {
   ledger: Ledger;
+  today: DateKey;
   onApply: (filter: FilterState) => void;
   onClear: () => void;
 }
 
-export function LedgerFilterSheet({ledger, onApply, onClear}: LedgerFilterSheetProps) {
+export function LedgerFilterSheet({ledger, today, onApply, onClear}: LedgerFilterSheetProps) {
   const {t} = useTranslation();
   const [draft, setDraft] = useState(ledger.filter);
-  const matchCount = countMatchingEntries(ledger.entriesByMonth, getFilterPredicate(draft));
+  const matchCount = countMatchingEntries(ledger.entriesByMonth, getFilterPredicate(draft, today));
   const venueGroups = groupVenuesByRaceType(listSelectableVenues(draft.raceTypes, ledger.venues));
 
   function clearFilter() {
@@ -40,6 +42,11 @@ export function LedgerFilterSheet({ledger, onApply, onClear}: LedgerFilterSheetP
         {label: t('filter.clear'), variant: 'secondary', onPress: clearFilter},
         {label: t('filter.apply'), onPress: () => onApply(draft)},
       ]}>
+      <PeriodField
+        period={draft.period}
+        today={today}
+        onChange={period => setDraft({...draft, period})}
+      />
       <ChipSection title={t('ledger.raceType')}>
         {RACE_TYPES.map(raceType => (
           <Chip

@@ -13,27 +13,42 @@ import {AmountMetrics} from '@components/molecules/AmountMetrics';
 import {MetricRow} from '@components/molecules/MetricRow';
 import {useFormatter} from '@context/FormatterContext';
 import type {Aggregate} from '@ledger/aggregate';
+import {getMonthFraction, getMonthKey} from '@ledger/dates';
+import type {LimitUsage} from '@ledger/monthlyLimit';
+import type {DateKey} from '@ledger/types';
 import {describeAmounts, joinPhrases} from '@utils/descriptions';
+import {getLimitLabels} from '../mappers';
+import {LimitMeter} from './LimitMeter';
 
 const DAY_COUNT_FIELDS = ['days', 'wins', 'losses', 'draws'] as const;
 
 interface MonthTotalsBarProps {
   total: Aggregate;
+  limitUsage: LimitUsage | null;
+  today: DateKey;
   isExpanded: boolean;
   onPress: () => void;
 }
 
-export function MonthTotalsBar({total, isExpanded, onPress}: MonthTotalsBarProps) {
+export function MonthTotalsBar({
+  total,
+  limitUsage,
+  today,
+  isExpanded,
+  onPress,
+}: MonthTotalsBarProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const dayCounts = DAY_COUNT_FIELDS.map(field => ({
     label: t(`ledger.${field}`),
     value: String(total[field]),
   }));
+  const showsLimit = limitUsage !== null && (isExpanded || limitUsage.remaining < 0);
   const description = joinPhrases([
     t('calendar.monthTotals'),
     describeAmounts(total, t, formatter),
     ...(isExpanded ? dayCounts.map(({label, value}) => `${label} ${value}`) : []),
+    ...(showsLimit ? getLimitLabels(limitUsage, t, formatter) : []),
   ]);
 
   return (
@@ -55,6 +70,14 @@ export function MonthTotalsBar({total, isExpanded, onPress}: MonthTotalsBarProps
             <MetricRow metrics={dayCounts} isOnBrand />
           </View>
         </Collapsible>
+        {limitUsage && (
+          <Collapsible isExpanded={showsLimit}>
+            <LimitMeter
+              usage={limitUsage}
+              todayFraction={getMonthKey(today) === total.key ? getMonthFraction(today) : undefined}
+            />
+          </Collapsible>
+        )}
       </Card>
     </AppPressable>
   );

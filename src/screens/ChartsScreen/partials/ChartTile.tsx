@@ -1,6 +1,7 @@
 import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import {AppPressable} from '@components/atoms/AppPressable';
+import {AxisLabel} from '@components/organisms/charts/AxisLabel';
 import {BarMarks} from '@components/organisms/charts/BarMarks';
 import {getValueOffset, type PlotGeometry} from '@components/organisms/charts/chartGeometry';
 import {LineMarks} from '@components/organisms/charts/LineMarks';
@@ -15,7 +16,6 @@ import {
   isSignedMetric,
   PERIOD_LABELS_HEIGHT,
 } from '../mappers';
-import {AxisLabel} from './AxisLabel';
 import {PointMarker} from './PointMarker';
 
 const MAX_SELECTION_WIDTH = 64;

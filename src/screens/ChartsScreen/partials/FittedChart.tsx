@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import {AxisLabel} from '@components/organisms/charts/AxisLabel';
 import {getValueOffset} from '@components/organisms/charts/chartGeometry';
 import {LineMarks} from '@components/organisms/charts/LineMarks';
 import {ValueAxis} from '@components/organisms/charts/ValueAxis';
@@ -13,7 +14,6 @@ import {
   getMaxSectionCount,
   PERIOD_LABELS_HEIGHT,
 } from '../mappers';
-import {AxisLabel} from './AxisLabel';
 import {PointMarker} from './PointMarker';
 
 const MIN_DOT_SPACING = 14;

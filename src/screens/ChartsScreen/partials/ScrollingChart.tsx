@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {AxisLabel} from '@components/organisms/charts/AxisLabel';
 import {ValueAxis} from '@components/organisms/charts/ValueAxis';
 import {calculateChartScale} from '@ledger/chartScale';
 import {getYearKey} from '@ledger/dates';
@@ -12,7 +13,6 @@ import {
   PERIOD_LABELS_HEIGHT,
 } from '../mappers';
 import {useChartScroll} from '../useChartScroll';
-import {AxisLabel} from './AxisLabel';
 import {ChartTile} from './ChartTile';
 
 // gifted-charts virtualises nothing, and Android allocates one bitmap per SVG.

@@ -1,6 +1,7 @@
 import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
+import {AnnouncedText} from '@components/atoms/AnnouncedText';
 import {Card} from '@components/atoms/Card';
 import {GAP} from '@constants/metrics';
 import {parseAmount} from '@ledger/amounts';
@@ -14,6 +15,7 @@ import {QuickAmounts} from './QuickAmounts';
 interface AmountFieldsProps {
   form: EntryForm;
   errors: EntryFormErrors;
+  limitWarning: string | undefined;
   inputRefs: Record<AmountField, Ref<TextInput>>;
   activeField: AmountField;
   onFocus: (field: AmountField) => void;
@@ -21,7 +23,7 @@ interface AmountFieldsProps {
 }
 
 export function AmountFields(props: AmountFieldsProps) {
-  const {form, errors, inputRefs, activeField, onFocus, onChange} = props;
+  const {form, errors, limitWarning, inputRefs, activeField, onFocus, onChange} = props;
   const {t} = useTranslation();
 
   return (
@@ -50,6 +52,9 @@ export function AmountFields(props: AmountFieldsProps) {
         bought={parseAmount(form.bought).amount}
         payout={parseAmount(form.payout).amount}
       />
+      {limitWarning !== undefined && (
+        <AnnouncedText color="lossOnBrand">{limitWarning}</AnnouncedText>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {AppText} from '@components/atoms/AppText';
+import {AppText} from '../../atoms/AppText';
 
 /** It does not scale with the text size, because a column's width is fixed. */
 export function AxisLabel({
