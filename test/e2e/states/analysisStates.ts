@@ -3,6 +3,8 @@ import {
   importDailyProfits,
   openTab,
   pressButton,
+  pressRow,
+  scrollToText,
   selectOption,
   toggleOption,
 } from './steps';
@@ -10,6 +12,7 @@ import {
 const openTotals = openTab('totals.title');
 const openCharts = openTab('charts.title');
 const openRankings = openTab('rankings.title');
+const openInsights = [openTotals, pressButton('insights.title')];
 const selectCumulative = selectOption('ledger.cumulative');
 const chooseFilter = [
   openTotals,
@@ -83,6 +86,27 @@ export const ANALYSIS_STATES = [
     scenarios: ['empty'],
     steps: [importDailyProfits([100]), openRankings, selectOption('rankings.dimensions.betType')],
   },
+  {name: 'insights', scenarios: ['sample', 'extreme', 'empty'], steps: openInsights},
+  {
+    name: 'insights-end',
+    scenarios: ['sample', 'extreme'],
+    steps: [...openInsights, scrollToText('insights.footnote')],
+  },
+  {
+    name: 'insights-one-entry',
+    scenarios: ['empty'],
+    steps: [importDailyProfits([100]), ...openInsights],
+  },
+  {
+    name: 'insights-explanation',
+    scenarios: ['sample', 'extreme'],
+    steps: [...openInsights, pressRow('insights.drawdown')],
+  },
+  {
+    name: 'insights-entries',
+    steps: [...openInsights, pressRow('insights.drawdown'), pressButton('charts.viewEntries')],
+  },
+  {name: 'filter-custom-period', steps: [...chooseFilter, selectOption('filter.periods.custom')]},
   {name: 'filter', scenarios: ['sample', 'extreme', 'empty'], steps: chooseFilter},
   {name: 'filtered-calendar', steps: [...applyFilter, openTab('calendar.title')]},
   {name: 'filtered-entries', steps: [...applyFilter, openTab('entries.title')]},

@@ -15,6 +15,13 @@ const openEditor = pressButton('entries.add');
 const openEntries = openTab('entries.title');
 const openMenu = pressButton('calendar.menu');
 const openMonthPicker = ({page}) => page.getByRole('button', {name: /2026/}).first().click();
+const setLimit = amount => [
+  pressButton('settings.title'),
+  pressRow('limit.title'),
+  fillField('limit.title', amount),
+  pressButton('common.save'),
+  pressButton('common.back'),
+];
 
 export const RECORDING_STATES = [
   {name: 'calendar', scenarios: ['sample', 'extreme', 'empty'], steps: []},
@@ -30,6 +37,13 @@ export const RECORDING_STATES = [
     steps: [pressRow('calendar.monthTotals')],
   },
   {name: 'calendar-day-without-entries', steps: [pressButton('calendar.nextMonth')]},
+  {name: 'calendar-reminder', scenarios: ['reminder'], steps: []},
+  {name: 'calendar-within-limit', steps: [...setLimit('100000'), pressRow('calendar.monthTotals')]},
+  {name: 'calendar-over-limit', scenarios: ['sample', 'extreme'], steps: setLimit('20000')},
+  {
+    name: 'editor-over-limit',
+    steps: [...setLimit('20000'), openEditor, fillField('ledger.bought', '3000')],
+  },
   {name: 'calendar-menu', steps: [openMenu]},
   {name: 'calendar-month-picker', scenarios: ['sample', 'extreme'], steps: [openMonthPicker]},
   {

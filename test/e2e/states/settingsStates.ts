@@ -25,6 +25,7 @@ export const SETTINGS_STATES = [
       pressButton('common.save'),
     ],
   },
+  {name: 'settings-limit', steps: [openSettings, pressRow('limit.title')]},
   {name: 'venues', scenarios: ['sample', 'extreme', 'empty'], steps: [openSettings, openVenues]},
   {
     name: 'venues-rename',

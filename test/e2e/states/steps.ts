@@ -43,3 +43,6 @@ export const importDailyProfits = (profits, startDate?) => async driver => {
   await driver.pressButton('common.done');
   await driver.pressButton('common.back');
 };
+
+export const scrollToText = key => driver =>
+  driver.page.getByText(driver.t(key)).scrollIntoViewIfNeeded();

@@ -28,7 +28,10 @@ describe.each([
   beforeAll(async () => {
     const source = await readBackup(createFixtureFile('ledger-sample.json'));
     venues = source.venues;
-    months = summarizeEntries(source.entries, getFilterPredicate({...EMPTY_FILTER, ...filter}));
+    months = summarizeEntries(
+      source.entries,
+      getFilterPredicate({...EMPTY_FILTER, ...filter}, '2027-01-01'),
+    );
   });
 
   test('has the expected grand total', () => {
