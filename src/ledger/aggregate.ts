@@ -1,7 +1,7 @@
-import type {DateKey, Entry} from './types';
+import type {Entry} from './types';
 
-export interface Aggregate {
-  readonly key: string;
+export interface Aggregate<Key extends string = string> {
+  readonly key: Key;
   readonly bought: number;
   readonly payout: number;
   readonly profit: number;
@@ -42,35 +42,67 @@ export function sumAmounts(entries: readonly Entry[]): Amounts {
   return {bought, payout};
 }
 
-/** Totals `entries`, which are all on `date`, as one win, loss or draw. */
-export function aggregateDay(date: DateKey, entries: readonly Entry[]): Aggregate {
-  const {bought, payout} = sumAmounts(entries);
-  const profit = calculateProfit({bought, payout});
+function createEmptyAggregate<Key extends string>(key: Key) {
+  const returnRate = null as number | null;
   return {
-    key: date,
-    bought,
-    payout,
-    profit,
-    returnRate: calculateReturnRate({bought, payout}),
-    entryCount: entries.length,
-    days: 1,
-    wins: profit > 0 ? 1 : 0,
-    losses: profit < 0 ? 1 : 0,
-    draws: profit === 0 ? 1 : 0,
+    key,
+    bought: 0,
+    payout: 0,
+    profit: 0,
+    returnRate,
+    entryCount: 0,
+    days: 0,
+    wins: 0,
+    losses: 0,
+    draws: 0,
   };
 }
 
+function getOutcome(dayProfit: number) {
+  if (dayProfit === 0) {
+    return 'draws';
+  }
+  return dayProfit > 0 ? 'wins' : 'losses';
+}
+
+/** `entries` must be in date order, because each date counts as one win, loss or draw. */
+export function aggregateEntries<Key extends string>(
+  key: Key,
+  entries: readonly Entry[],
+): Aggregate<Key> {
+  const total = createEmptyAggregate(key);
+  for (let index = 0; index < entries.length; index++) {
+    const entry = entries[index] as Entry;
+    total.bought += entry.bought;
+    total.payout += entry.payout;
+    if (entry.date !== entries[index + 1]?.date) {
+      const previousProfit = total.profit;
+      total.profit = calculateProfit(total);
+      total.days += 1;
+      total[getOutcome(total.profit - previousProfit)] += 1;
+    }
+  }
+  total.entryCount = entries.length;
+  total.returnRate = calculateReturnRate(total);
+  return total;
+}
+
 /** Adds up `parts`, no two of which may share a date. */
-export function sumAggregates(key: string, parts: readonly Aggregate[]): Aggregate {
-  const sum = {key, bought: 0, payout: 0, entryCount: 0, days: 0, wins: 0, losses: 0, draws: 0};
+export function sumAggregates<Key extends string>(
+  key: Key,
+  parts: readonly Aggregate[],
+): Aggregate<Key> {
+  const total = createEmptyAggregate(key);
   parts.forEach(part => {
-    sum.bought += part.bought;
-    sum.payout += part.payout;
-    sum.entryCount += part.entryCount;
-    sum.days += part.days;
-    sum.wins += part.wins;
-    sum.losses += part.losses;
-    sum.draws += part.draws;
+    total.bought += part.bought;
+    total.payout += part.payout;
+    total.profit += part.profit;
+    total.entryCount += part.entryCount;
+    total.days += part.days;
+    total.wins += part.wins;
+    total.losses += part.losses;
+    total.draws += part.draws;
   });
-  return {...sum, profit: calculateProfit(sum), returnRate: calculateReturnRate(sum)};
+  total.returnRate = calculateReturnRate(total);
+  return total;
 }

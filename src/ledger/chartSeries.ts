@@ -21,7 +21,7 @@ export function buildChartSeries(
   if (metric !== 'cumulative') {
     return totals.map(total => ({key: total.key, value: total[metric], total}));
   }
-  let runningTotal = sumAggregates('', []);
+  let runningTotal: Aggregate = sumAggregates('', []);
   return totals.map(total => {
     runningTotal = sumAggregates(total.key, [runningTotal, total]);
     return {key: total.key, value: runningTotal.profit, total: runningTotal};

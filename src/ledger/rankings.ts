@@ -1,9 +1,10 @@
 import type {Aggregate} from './aggregate';
+import {selectFirstItems} from './collections';
 import type {EntryScope} from './entryScope';
 import {listBetTypeTotals, listRaceTypeTotals, listVenueTotals} from './groupTotals';
 import {listPeriodTotals, type MonthSummary} from './summaries';
 import {compareText} from './text';
-import {RACE_TYPES, type RaceType, type Venue} from './types';
+import {RACE_TYPES, type BetType, type RaceType, type Venue} from './types';
 import {getVenue} from './venues';
 
 const RANKING_LENGTH = 20;
@@ -22,58 +23,78 @@ export interface RankingItem {
   readonly raceType?: RaceType;
 }
 
-function listCandidates(
-  months: readonly MonthSummary[],
-  venues: readonly Venue[],
-  dimension: RankingDimension,
-): RankingItem[] {
-  switch (dimension) {
-    case 'day':
-    case 'month':
-      return listPeriodTotals(months, dimension).map(total => ({
-        key: total.key,
-        total,
-        scope: {kind: 'period', key: total.key},
-      }));
-    case 'raceType':
-      return listRaceTypeTotals(months).map(({key, total}) => ({
-        key,
-        total,
-        scope: {kind: 'raceType', raceType: key},
-        raceType: key,
-      }));
-    case 'venue':
-      return listVenueTotals(months).map(({key: venueId, total}) => {
-        const {raceType, name} = getVenue(venues, venueId);
-        return {key: `${raceType}:${name}`, total, scope: {kind: 'venue', venueId}, raceType};
-      });
-    case 'betType': {
-      const usedRaceTypes = listRaceTypeTotals(months).map(group => group.key);
-      const namingRaceTypes = RACE_TYPES.filter(raceType => usedRaceTypes.includes(raceType));
-      return listBetTypeTotals(months).flatMap(({key, total}) =>
-        key === 'none'
-          ? []
-          : [{key, total, scope: {kind: 'betType', betType: key, namingRaceTypes}}],
-      );
-    }
-  }
-}
-
-function compareItems(left: RankingItem, right: RankingItem): number {
-  return (
-    left.total.profit - right.total.profit ||
-    left.total.bought - right.total.bought ||
-    compareText(left.key, right.key)
+/** Top orders by profit, then bought, then key, all descending. Worst is the exact reverse. */
+function rankTotals<Key extends string>(
+  totals: readonly Aggregate<Key>[],
+  order: RankingOrder,
+  getSortKey = (key: Key): string => key,
+): Aggregate<Key>[] {
+  const direction = order === 'worst' ? 1 : -1;
+  return selectFirstItems(
+    totals,
+    RANKING_LENGTH,
+    (left, right) =>
+      direction *
+      (left.profit - right.profit ||
+        left.bought - right.bought ||
+        compareText(getSortKey(left.key), getSortKey(right.key))),
   );
 }
 
-/** Top orders by profit, then bought, then key, all descending. Worst is the exact reverse. */
+function rankVenues(
+  months: readonly MonthSummary[],
+  venues: readonly Venue[],
+  order: RankingOrder,
+): RankingItem[] {
+  function getSortKey(venueId: string): string {
+    const {raceType, name} = getVenue(venues, venueId);
+    return `${raceType}:${name}`;
+  }
+  return rankTotals(listVenueTotals(months), order, getSortKey).map(total => ({
+    key: getSortKey(total.key),
+    total,
+    scope: {kind: 'venue', venueId: total.key},
+    raceType: getVenue(venues, total.key).raceType,
+  }));
+}
+
+function rankBetTypes(months: readonly MonthSummary[], order: RankingOrder): RankingItem[] {
+  const usedRaceTypes = listRaceTypeTotals(months).map(total => total.key);
+  const namingRaceTypes = RACE_TYPES.filter(raceType => usedRaceTypes.includes(raceType));
+  const totals = listBetTypeTotals(months).filter(
+    (total): total is Aggregate<BetType> => total.key !== 'none',
+  );
+  return rankTotals(totals, order).map(total => ({
+    key: total.key,
+    total,
+    scope: {kind: 'betType', betType: total.key, namingRaceTypes},
+  }));
+}
+
 export function buildRanking(
   months: readonly MonthSummary[],
   venues: readonly Venue[],
   dimension: RankingDimension,
   order: RankingOrder,
 ): RankingItem[] {
-  const worstFirst = listCandidates(months, venues, dimension).sort(compareItems);
-  return (order === 'worst' ? worstFirst : worstFirst.reverse()).slice(0, RANKING_LENGTH);
+  switch (dimension) {
+    case 'day':
+    case 'month':
+      return rankTotals(listPeriodTotals(months, dimension), order).map(total => ({
+        key: total.key,
+        total,
+        scope: {kind: 'period', key: total.key},
+      }));
+    case 'raceType':
+      return rankTotals(listRaceTypeTotals(months), order).map(total => ({
+        key: total.key,
+        total,
+        scope: {kind: 'raceType', raceType: total.key},
+        raceType: total.key,
+      }));
+    case 'venue':
+      return rankVenues(months, venues, order);
+    case 'betType':
+      return rankBetTypes(months, order);
+  }
 }

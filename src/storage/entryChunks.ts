@@ -1,5 +1,5 @@
-import {splitIntoBatches} from '@ledger/collections';
-import type {Entry} from '@ledger/types';
+import {memoizeByIdentity, splitIntoBatches} from '@ledger/collections';
+import type {DateKey, Entry} from '@ledger/types';
 
 // Android's SQLite driver cannot read a row above about 2 MB. A full chunk stays below 1 MB.
 const MAX_CHUNK_LENGTH = 500;
@@ -22,10 +22,19 @@ function appendToChunks(chunks: EntryChunks, entries: readonly Entry[]): EntryCh
   return filledChunks.concat(createChunks(entries.slice(appendedCount)));
 }
 
+const listChunkIds = memoizeByIdentity((chunk: readonly Entry[]) => chunk.map(entry => entry.id));
+
+/** One id, the usual case, is found by a native search that calls no JavaScript per entry. */
+function includesAnyId(chunk: readonly Entry[], ids: ReadonlyMap<string, unknown>): boolean {
+  return ids.size <= 1
+    ? Array.from(ids.keys()).some(id => listChunkIds(chunk).includes(id))
+    : chunk.some(entry => ids.has(entry.id));
+}
+
 export function upsertIntoChunks(chunks: EntryChunks, entries: readonly Entry[]): EntryChunks {
   const pendingEntries = new Map(entries.map(entry => [entry.id, entry]));
   const updatedChunks = chunks.map(chunk => {
-    if (!chunk.some(entry => pendingEntries.has(entry.id))) {
+    if (!includesAnyId(chunk, pendingEntries)) {
       return chunk;
     }
     return chunk.map(entry => {
@@ -37,11 +46,14 @@ export function upsertIntoChunks(chunks: EntryChunks, entries: readonly Entry[])
   return appendToChunks(updatedChunks, Array.from(pendingEntries.values()));
 }
 
-export function removeFromChunks(
-  chunks: EntryChunks,
-  isRemoved: (entry: Entry) => boolean,
-): EntryChunks {
+export function removeIdFromChunks(chunks: EntryChunks, id: string): EntryChunks {
   return chunks.map(chunk =>
-    chunk.some(isRemoved) ? chunk.filter(entry => !isRemoved(entry)) : chunk,
+    listChunkIds(chunk).includes(id) ? chunk.filter(entry => entry.id !== id) : chunk,
+  );
+}
+
+export function removeDateFromChunks(chunks: EntryChunks, date: DateKey): EntryChunks {
+  return chunks.map(chunk =>
+    chunk.some(entry => entry.date === date) ? chunk.filter(entry => entry.date !== date) : chunk,
   );
 }

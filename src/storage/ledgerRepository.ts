@@ -1,9 +1,16 @@
+import {concatenateArrays} from '@ledger/collections';
 import {DEFAULT_DOCUMENTS} from '@ledger/defaults';
 import {mapInTimeSlices} from '@ledger/timeSlicing';
 import type {LedgerDocuments} from '@ledger/types';
 import type {KeyValueStorage} from '@services/KeyValueStorage';
 import type {LedgerRepository} from '@services/LedgerRepository';
-import {createChunks, removeFromChunks, upsertIntoChunks, type EntryChunks} from './entryChunks';
+import {
+  createChunks,
+  removeDateFromChunks,
+  removeIdFromChunks,
+  upsertIntoChunks,
+  type EntryChunks,
+} from './entryChunks';
 import {
   createManifest,
   DOCUMENT_KEYS,
@@ -80,17 +87,16 @@ export function createLedgerRepository(storage: KeyValueStorage): LedgerReposito
       confirmedSnapshot = await readSnapshot(storage);
       const {chunks, documents} = confirmedSnapshot ?? {chunks: [], documents: DEFAULT_DOCUMENTS};
       currentChunks = chunks;
-      return {...documents, entries: chunks.flat()};
+      return {...documents, entries: concatenateArrays(chunks)};
     },
 
     upsert: (entries, documents) =>
       writeChange(documents, chunks => upsertIntoChunks(chunks, entries)),
 
-    deleteById: (id, documents) =>
-      writeChange(documents, chunks => removeFromChunks(chunks, entry => entry.id === id)),
+    deleteById: (id, documents) => writeChange(documents, chunks => removeIdFromChunks(chunks, id)),
 
     deleteByDate: (date, documents) =>
-      writeChange(documents, chunks => removeFromChunks(chunks, entry => entry.date === date)),
+      writeChange(documents, chunks => removeDateFromChunks(chunks, date)),
 
     replaceAll: (entries, documents) =>
       writeChange(documents, chunks => {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {isAmount} from '@ledger/amounts';
+import {memoizeByText} from '@ledger/collections';
 import {isDateKey} from '@ledger/dates';
 import {EMPTY_FILTER} from '@ledger/defaults';
 import {amountSchema, dateKeySchema, timestampSchema, venueSchema} from '@ledger/schemas';
@@ -84,6 +85,8 @@ export function parseDocuments(values: StoredValues): LedgerDocuments {
   };
 }
 
+// The cache holds at most one result per date from MIN_DATE to MAX_DATE.
+const isValidDate = memoizeByText(isDateKey);
 const RACE_NUMBER_VALUES = new Set<unknown>([undefined, ...RACE_NUMBERS]);
 const BET_TYPE_VALUES = new Set<unknown>([undefined, ...BET_TYPES]);
 
@@ -96,7 +99,7 @@ function isStoredEntry(value: unknown, venuesById: ReadonlyMap<string, Venue>): 
   return (
     typeof entry.id === 'string' &&
     typeof entry.date === 'string' &&
-    isDateKey(entry.date) &&
+    isValidDate(entry.date) &&
     typeof entry.venueId === 'string' &&
     typeof entry.raceType === 'string' &&
     venuesById.get(entry.venueId)?.raceType === entry.raceType &&

@@ -3,7 +3,6 @@ import {useCallback, useMemo, type Ref} from 'react';
 import {StyleSheet} from 'react-native';
 import {GUTTER} from '@constants/metrics';
 import {useFormatter} from '@context/FormatterContext';
-import {sortNewestFirst} from '@ledger/entries';
 import type {DaySummary} from '@ledger/summaries';
 import type {DateKey, Entry, Venue} from '@ledger/types';
 import {getVenue} from '@ledger/venues';
@@ -41,7 +40,7 @@ interface EntryListProps
 function buildDayItems({total, entries}: DaySummary, venues: readonly Venue[]): EntryListItem[] {
   return [
     {type: 'header', key: total.key, profit: total.profit},
-    ...sortNewestFirst(entries).map((entry, index) => ({
+    ...entries.map((entry, index) => ({
       type: 'entry' as const,
       key: entry.id,
       entry,

@@ -15,8 +15,8 @@ export function isHit(entry: Entry): boolean {
 }
 
 const getMonthFigures = memoizeByIdentity((month: MonthSummary) => ({
-  bestEntry: selectBestEntry(month.days.map(day => selectBestEntry(day.entries))),
-  hitCount: month.days.reduce((count, day) => count + day.entries.filter(isHit).length, 0),
+  bestEntry: selectBestEntry(month.entries),
+  hitCount: month.entries.filter(isHit).length,
 }));
 
 /** Returns null when there are no entries. */

@@ -4,7 +4,7 @@ import {useFocusedLedger} from '@hooks/useFocusedLedger';
 import {isBackupReminderDue} from '@ledger/backup/backupReminder';
 import {getMonthKey} from '@ledger/dates';
 import {calculateLimitUsage} from '@ledger/monthlyLimit';
-import {summarizeMonth} from '@ledger/summaries';
+import {summarizeDay, summarizeMonth} from '@ledger/summaries';
 import type {DateKey, MonthKey} from '@ledger/types';
 import {MonthPickerSheet} from './partials/MonthPickerSheet';
 import {useCalendarMenu} from './useCalendarMenu';
@@ -24,10 +24,10 @@ export function useCalendarScreen() {
     () => summarizeMonth(entriesByMonth, month, predicate),
     [entriesByMonth, month, predicate],
   );
-  const selectedDays = useMemo(
-    () => summary.days.filter(day => day.total.key === selectedDate),
-    [summary, selectedDate],
-  );
+  const selectedDays = useMemo(() => {
+    const entries = summary.entries.filter(entry => entry.date === selectedDate);
+    return entries.length > 0 ? [summarizeDay(selectedDate, entries)] : [];
+  }, [summary, selectedDate]);
 
   const handleDayLongPress = useCallback(
     (date: DateKey) => {

@@ -3,6 +3,7 @@ import {useShowOverlay} from '@context/OverlayContext';
 import {useEntryCommands} from '@hooks/useEntryCommands';
 import {useFocusedLedger} from '@hooks/useFocusedLedger';
 import {listEntriesOnDate} from '@ledger/entries';
+import {summarizeDay} from '@ledger/summaries';
 import type {DateKey} from '@ledger/types';
 import {DayEntriesSheet} from './partials/DayEntriesSheet';
 
@@ -17,8 +18,7 @@ export function useDayEntriesSheet(): (date: DateKey) => Promise<void> {
       // The sheet's result is the chosen command, which must run after the sheet has closed.
       const runCommand = await showOverlay<() => void>('sheet', close => (
         <DayEntriesSheet
-          date={date}
-          entries={listEntriesOnDate(ledger.entriesByMonth, date).filter(predicate)}
+          day={summarizeDay(date, listEntriesOnDate(ledger.entriesByMonth, date).filter(predicate))}
           venues={ledger.venues}
           onAdd={() => close(() => addEntry(date))}
           onEdit={entry => close(() => editEntry(entry))}

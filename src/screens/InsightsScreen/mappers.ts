@@ -91,7 +91,8 @@ export function mapRun(
 }
 
 export function mapRaceTypeRates({raceTypeTotals}: Insights, {t}: Wording) {
-  return raceTypeTotals.map(({key: raceType, total}) => {
+  return raceTypeTotals.map(total => {
+    const raceType = total.key;
     const usualRate = USUAL_PAYOUT_RATES[raceType];
     const figure: Figure = {
       title: t(`ledger.raceTypes.${raceType}`),

@@ -1,6 +1,5 @@
-import {aggregateDay, type Aggregate} from '@ledger/aggregate';
+import {aggregateEntries, type Aggregate} from '@ledger/aggregate';
 import {getYearKey} from '@ledger/dates';
-import {sortNewestFirst} from '@ledger/entries';
 import {listNewestDays, listPeriodTotals, PERIOD_UNITS, type MonthSummary} from '@ledger/summaries';
 import type {Venue} from '@ledger/types';
 import {getVenue} from '@ledger/venues';
@@ -46,9 +45,9 @@ export function buildTotalsItems(
 ): TotalsItem[] {
   if (unit === 'entry') {
     return listNewestDays(months, rowLimit)
-      .flatMap(day => sortNewestFirst(day.entries))
+      .flatMap(day => day.entries)
       .map(entry => {
-        const total = aggregateDay(entry.date, [entry]);
+        const total = aggregateEntries(entry.date, [entry]);
         return createItem(entry.id, unit, total, getVenue(venues, entry.venueId).name);
       });
   }

@@ -63,7 +63,7 @@ describe.each([
   });
 
   test(`the return rate of the race type is ${returnRate}`, () => {
-    expect(insights.raceTypeTotals).toMatchObject([{key: 'horse', total: {returnRate}}]);
+    expect(insights.raceTypeTotals).toMatchObject([{key: 'horse', returnRate}]);
   });
 });
 
@@ -74,8 +74,8 @@ test('each race type has its own return rate', () => {
   ]);
 
   expect(raceTypeTotals).toMatchObject([
-    {key: 'horse', total: {returnRate: 90}},
-    {key: 'boat', total: {returnRate: 50}},
+    {key: 'horse', returnRate: 90},
+    {key: 'boat', returnRate: 50},
   ]);
 });
 

@@ -43,14 +43,14 @@ describe.each([
   });
 
   test('has the expected totals by race type', () => {
-    const totals = listRaceTypeTotals(months).map(group => group.total);
+    const totals = listRaceTypeTotals(months);
 
     expect(sortByKey(totals)).toMatchObject(expected.raceType);
   });
 
   test('has the expected totals by venue', () => {
-    const totals = listVenueTotals(months).map(({key, total}) => {
-      const {raceType, name} = getVenue(venues, key);
+    const totals = listVenueTotals(months).map(total => {
+      const {raceType, name} = getVenue(venues, total.key);
       return {...total, key: `${raceType}:${name}`};
     });
 

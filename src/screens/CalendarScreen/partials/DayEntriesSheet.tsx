@@ -7,35 +7,34 @@ import {CardSegment} from '@components/molecules/CardSegment';
 import {EntryRow, type EntryHandlers} from '@components/molecules/EntryRow';
 import {Sheet} from '@components/organisms/overlays/Sheet';
 import {useFormatter} from '@context/FormatterContext';
-import {aggregateDay} from '@ledger/aggregate';
-import {sortNewestFirst} from '@ledger/entries';
-import type {DateKey, Entry, Venue} from '@ledger/types';
+import type {DaySummary} from '@ledger/summaries';
+import type {Venue} from '@ledger/types';
 import {getVenue} from '@ledger/venues';
 
 interface DayEntriesSheetProps extends EntryHandlers {
-  date: DateKey;
-  entries: readonly Entry[];
+  day: DaySummary;
   venues: readonly Venue[];
   onAdd: () => void;
 }
 
-export function DayEntriesSheet({date, entries, venues, onAdd, ...handlers}: DayEntriesSheetProps) {
+export function DayEntriesSheet({
+  day: {total, entries},
+  venues,
+  onAdd,
+  ...handlers
+}: DayEntriesSheetProps) {
   const {t} = useTranslation();
   const {formatDateLabel} = useFormatter();
   const hasEntries = entries.length > 0;
 
   return (
     <Sheet
-      title={formatDateLabel(date, 'long')}
-      accessory={
-        hasEntries && (
-          <ProfitText profit={aggregateDay(date, entries).profit} variant="subheading" />
-        )
-      }
+      title={formatDateLabel(total.key, 'long')}
+      accessory={hasEntries && <ProfitText profit={total.profit} variant="subheading" />}
       buttons={[{icon: faPlus, label: t('entries.add'), onPress: onAdd}]}>
       {hasEntries ? (
         <View style={styles.rows}>
-          {sortNewestFirst(entries).map((entry, index) => (
+          {entries.map((entry, index) => (
             <CardSegment key={entry.id} isFirst={index === 0} isLast={false}>
               <EntryRow
                 entry={entry}

@@ -7,7 +7,7 @@ import {GAP} from '@constants/metrics';
 import {useFormatter} from '@context/FormatterContext';
 import {useElementSize} from '@hooks/useElementSize';
 import {buildMonthGrid, listWeekdays} from '@ledger/dates';
-import type {MonthSummary} from '@ledger/summaries';
+import {listDayTotals, type MonthSummary} from '@ledger/summaries';
 import type {DateKey, WeekStart} from '@ledger/types';
 import {DayCell, type DayHandlers} from './DayCell';
 
@@ -32,7 +32,7 @@ export function MonthGrid(props: MonthGridProps) {
   const {size, onLayout} = useElementSize();
   const month = summary.total.key;
   const weeks = useMemo(() => buildMonthGrid(month, weekStart), [month, weekStart]);
-  const profitByDate = new Map(summary.days.map(({total}) => [total.key, total.profit]));
+  const profitByDate = new Map(listDayTotals(summary).map(total => [total.key, total.profit]));
   const profitFontSize = size
     ? Math.min(size.width / GRID_WIDTH_PER_FONT_SIZE, MAX_PROFIT_FONT_SIZE)
     : DEFAULT_PROFIT_FONT_SIZE;

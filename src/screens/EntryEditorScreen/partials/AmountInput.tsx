@@ -61,7 +61,6 @@ export function AmountInput(props: AmountInputProps) {
           keyboardType="number-pad"
           cursorColor={colors.accent}
           selectionColor={colors.onBrandMuted}
-          selectTextOnFocus
           allowFontScaling={false}
           onChangeText={onChange}
           onFocus={onFocus}
