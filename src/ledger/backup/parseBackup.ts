@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {splitIntoBatches} from '../collections';
+import {concatenateArrays, splitIntoBatches} from '../collections';
 import {EntryLimitError} from '../entries';
 import type {ImportSource} from '../importPlan';
 import {MAX_ENTRY_COUNT} from '../limits';
@@ -99,7 +99,7 @@ export async function parseBackup(
     values => values.map(parseEntry),
     onProgress,
   );
-  const entries = entryBatches.flat();
+  const entries = concatenateArrays(entryBatches);
   checkVenueReferences(entries, venues);
   return {venues, entries};
 }

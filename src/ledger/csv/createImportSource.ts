@@ -1,4 +1,4 @@
-import {memoizeByText, splitIntoBatches} from '../collections';
+import {concatenateArrays, memoizeByText, splitIntoBatches} from '../collections';
 import {createEntry, EntryLimitError} from '../entries';
 import type {ImportSource} from '../importPlan';
 import {MAX_ENTRY_COUNT} from '../limits';
@@ -65,5 +65,5 @@ export async function createImportSource(
     batch => batch.map(convertDraft),
     onProgress,
   );
-  return {venues, entries: batches.flat()};
+  return {venues, entries: concatenateArrays(batches)};
 }

@@ -3,6 +3,7 @@ import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 import {readPrefix, type ImportFile} from '../ImportFile';
 import {MAX_CSV_FILE_BYTES} from '../limits';
+import {yieldToEventLoop} from '../timeSlicing';
 import {removeByteOrderMark} from '../utf8';
 import {isDateCell} from './cellDates';
 import {parseCellAmount} from './cellValues';
@@ -12,6 +13,8 @@ import {createRowError, getCell, getLineNumber, type CsvRow, type CsvTable} from
 
 const DELIMITERS = [',', '\t', ';'];
 const MAX_PREAMBLE_ROW_COUNT = 50;
+// Decoding and splitting are one library call each. The screen draws between two long ones.
+const YIELD_THRESHOLD_LENGTH = 100_000;
 const MIN_RECOGNIZED_FIELD_COUNT = 2;
 // A date, the amount bought and the payout.
 const MIN_COLUMN_COUNT = 3;
@@ -113,6 +116,9 @@ export async function readCsvTable(file: ImportFile): Promise<CsvTable> {
     throw new CsvError({code: 'notTable', fileName});
   }
 
+  if (text.length > YIELD_THRESHOLD_LENGTH) {
+    await yieldToEventLoop();
+  }
   const {delimiter, newline, headerRow, firstDataIndex} = layout;
   const {data: allRows, errors} = Papa.parse<string[]>(text, {delimiter, newline});
   if (errors[0]) {

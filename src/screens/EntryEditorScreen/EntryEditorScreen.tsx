@@ -77,15 +77,16 @@ export function EntryEditorScreen() {
               raceType={form.raceType}
               venueName={form.venueName}
               error={errors.venueName}
-              onChange={venueName => updateForm({venueName})}
+              onChange={updateForm}
             />
             <RowGroup>
-              <DateField
-                date={form.date}
-                today={editor.today}
-                onChange={date => updateForm({date})}
+              <DateField date={form.date} today={editor.today} onChange={updateForm} />
+              <RaceDetailsField
+                raceType={form.raceType}
+                raceNumber={form.raceNumber}
+                betType={form.betType}
+                onChange={updateForm}
               />
-              <RaceDetailsField details={form} onChange={updateForm} />
             </RowGroup>
             <MemoField
               inputRef={inputRefs.memo}

@@ -1,5 +1,5 @@
 import {useRoute, type RouteProp} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RootStackParamList} from '@constants/routes';
 import {useFormatter} from '@context/FormatterContext';
@@ -26,10 +26,10 @@ export function useEntryEditorScreen() {
   const [original] = useState(() =>
     'id' in params ? findEntry(ledger.entriesByMonth, params) : undefined,
   );
-  const {hasChanges, submitForm, resetForm, ...formState} = useEntryForm(() =>
+  const {hasChanges, submitForm, resetForm, setForm, ...formState} = useEntryForm(() =>
     original ? mapEntryToForm(original, ledger.venues) : createNewForm(params.date, ledger),
   );
-  const {form, updateForm} = formState;
+  const {form} = formState;
   const closeEditor = useDiscardGuard(hasChanges);
   const saveEntry = useSaveEntry(original);
 
@@ -65,8 +65,10 @@ export function useEntryEditorScreen() {
     }
   }
 
-  const selectRaceType = (raceType: RaceType) =>
-    updateForm(changeRaceType(form, raceType, ledger.venues));
+  const selectRaceType = useCallback(
+    (raceType: RaceType) => setForm(current => changeRaceType(current, raceType, ledger.venues)),
+    [ledger.venues, setForm],
+  );
 
   const limitExcess = calculateLimitExcess(
     ledger,

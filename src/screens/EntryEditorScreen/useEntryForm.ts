@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {Keyboard, type TextInput} from 'react-native';
 import {shallow} from 'zustand/shallow';
 import {validateEntryForm, type EntryForm, type EntryFormErrors} from '@ledger/entryForm';
@@ -27,9 +27,10 @@ export function useEntryForm(createInitialForm: () => EntryForm) {
   };
   const {draft, errors} = validateEntryForm(form);
 
-  function updateForm(changes: Partial<EntryForm>) {
-    setForm(current => ({...current, ...changes}));
-  }
+  const updateForm = useCallback(
+    (changes: Partial<EntryForm>) => setForm(current => ({...current, ...changes})),
+    [],
+  );
 
   /** Returns the draft, or shows every error, focuses the first invalid field and returns null. */
   function submitForm(): EntryDraft | null {
@@ -53,6 +54,7 @@ export function useEntryForm(createInitialForm: () => EntryForm) {
     form,
     activeAmountField,
     setActiveAmountField,
+    setForm,
     resetForm,
     errors: hasSubmitted ? errors : omitRequiredErrors(errors),
     hasChanges: !shallow(form, initialForm),

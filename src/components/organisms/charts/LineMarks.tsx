@@ -34,6 +34,8 @@ export const LineMarks = memo(function LineMarks(props: LineMarksProps) {
         spacing={columnWidth}
         initialSpacing={columnWidth / 2}
         overflowBottom={0}
+        // The library runs its entrance animations even when the chart is not animated.
+        animationDuration={0}
         color={colors.chart}
         thickness={hasDots ? 2.5 : 2}
         hideDataPoints={!hasDots}

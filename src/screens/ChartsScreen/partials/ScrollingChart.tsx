@@ -77,7 +77,7 @@ export function ScrollingChart({points, unit, metric, size, selectedPoint, onSel
         data={tiles}
         getItemLayout={getTileLayout}
         initialNumToRender={Math.ceil(visibleCount / POINTS_PER_TILE)}
-        windowSize={5}
+        windowSize={3}
         removeClippedSubviews={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}

@@ -1,17 +1,19 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AnnouncedText} from '@components/atoms/AnnouncedText';
 import {DateRow} from '@components/organisms/DateRow';
 import {useFormatter} from '@context/FormatterContext';
+import type {EntryForm} from '@ledger/entryForm';
 import type {DateKey} from '@ledger/types';
 
 interface DateFieldProps {
   date: DateKey;
   today: DateKey;
-  onChange: (date: DateKey) => void;
+  onChange: (changes: Partial<EntryForm>) => void;
 }
 
-export function DateField({date, today, onChange}: DateFieldProps) {
+export const DateField = memo(function DateField({date, today, onChange}: DateFieldProps) {
   const {t} = useTranslation();
   const {formatDateLabel} = useFormatter();
   const dateLabel =
@@ -21,7 +23,12 @@ export function DateField({date, today, onChange}: DateFieldProps) {
 
   return (
     <View>
-      <DateRow label={t('ledger.date')} date={date} dateLabel={dateLabel} onChange={onChange} />
+      <DateRow
+        label={t('ledger.date')}
+        date={date}
+        dateLabel={dateLabel}
+        onChange={pickedDate => onChange({date: pickedDate})}
+      />
       {date > today && (
         <AnnouncedText color="warning" style={styles.warning}>
           {t('editor.futureWarning')}
@@ -29,7 +36,7 @@ export function DateField({date, today, onChange}: DateFieldProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   warning: {marginTop: -8, marginBottom: 10, marginLeft: 62},

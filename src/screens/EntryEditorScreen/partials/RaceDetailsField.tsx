@@ -1,4 +1,5 @@
 import {faTicket} from '@fortawesome/free-solid-svg-icons/faTicket';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/molecules/ListRow';
 import {useFormatter} from '@context/FormatterContext';
@@ -6,12 +7,14 @@ import {useShowOverlay} from '@context/OverlayContext';
 import {formatRaceDetails, type RaceDetails} from '@utils/raceDetails';
 import {RaceDetailsSheet} from './RaceDetailsSheet';
 
-interface RaceDetailsFieldProps {
-  details: RaceDetails;
+interface RaceDetailsFieldProps extends RaceDetails {
   onChange: (changes: Partial<RaceDetails>) => void;
 }
 
-export function RaceDetailsField({details, onChange}: RaceDetailsFieldProps) {
+export const RaceDetailsField = memo(function RaceDetailsField({
+  onChange,
+  ...details
+}: RaceDetailsFieldProps) {
   const {t} = useTranslation();
   const {language} = useFormatter();
   const showOverlay = useShowOverlay();
@@ -27,4 +30,4 @@ export function RaceDetailsField({details, onChange}: RaceDetailsFieldProps) {
       }
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppPressable} from '@components/atoms/AppPressable';
@@ -13,7 +14,10 @@ interface RaceTypeTilesProps {
   onSelect: (raceType: RaceType) => void;
 }
 
-export function RaceTypeTiles({selectedRaceType, onSelect}: RaceTypeTilesProps) {
+export const RaceTypeTiles = memo(function RaceTypeTiles({
+  selectedRaceType,
+  onSelect,
+}: RaceTypeTilesProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
@@ -40,7 +44,7 @@ export function RaceTypeTiles({selectedRaceType, onSelect}: RaceTypeTilesProps) 
       })}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', gap: 8},

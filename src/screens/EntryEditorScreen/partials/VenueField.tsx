@@ -1,6 +1,6 @@
 import {faCircleXmark} from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import {faListUl} from '@fortawesome/free-solid-svg-icons/faListUl';
-import {useMemo, useState, type Ref} from 'react';
+import {memo, useMemo, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View, type TextInput} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
@@ -10,6 +10,7 @@ import {IconButton} from '@components/atoms/IconButton';
 import {ChipGroup} from '@components/molecules/ChipGroup';
 import {useFormatter} from '@context/FormatterContext';
 import {useShowOverlay} from '@context/OverlayContext';
+import type {EntryForm} from '@ledger/entryForm';
 import {MAX_VENUE_NAME_LENGTH} from '@ledger/limits';
 import type {Ledger, RaceType} from '@ledger/types';
 import {matchesVenueQuery} from '@ledger/venueCatalog';
@@ -36,10 +37,10 @@ interface VenueFieldProps {
   raceType: RaceType;
   venueName: string;
   error: VenueNameError | undefined;
-  onChange: (venueName: string) => void;
+  onChange: (changes: Partial<EntryForm>) => void;
 }
 
-export function VenueField({
+export const VenueField = memo(function VenueField({
   inputRef,
   ledger,
   raceType,
@@ -67,7 +68,7 @@ export function VenueField({
   };
 
   function selectOption(name: string) {
-    onChange(name);
+    onChange({venueName: name});
     if (isFocused) {
       Keyboard.dismiss();
     }
@@ -83,7 +84,7 @@ export function VenueField({
       />
     ));
     if (name !== undefined) {
-      onChange(name);
+      onChange({venueName: name});
     }
   }
 
@@ -99,7 +100,7 @@ export function VenueField({
           value={venueName}
           placeholder={t('editor.venuePlaceholder')}
           returnKeyType="done"
-          onChangeText={onChange}
+          onChangeText={text => onChange({venueName: text})}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={styles.input}
@@ -109,7 +110,7 @@ export function VenueField({
             icon={faCircleXmark}
             color="textMuted"
             label={t('editor.clearVenue')}
-            onPress={() => onChange('')}
+            onPress={() => onChange({venueName: ''})}
           />
         )}
         <IconButton
@@ -138,7 +139,7 @@ export function VenueField({
       )}
     </FieldCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   inputRow: {flexDirection: 'row', marginRight: -FIELD_PADDING},
