@@ -1,3 +1,4 @@
+import {mapInTimeSlices} from '@ledger/timeSlicing';
 import type {FileGateway, PickedFile} from '@services/FileGateway';
 
 function selectFiles(): Promise<File[]> {
@@ -54,7 +55,8 @@ export function createBrowserFileGateway(): FileGateway {
       return files.map(createPickedFile);
     },
     async prepareFile({name, mimeType, textParts}) {
-      const file = new File([...textParts], name, {type: mimeType});
+      const blobs = await mapInTimeSlices(textParts, text => new Blob([text]));
+      const file = new File(blobs, name, {type: mimeType});
       return {
         async save() {
           downloadFile(file);

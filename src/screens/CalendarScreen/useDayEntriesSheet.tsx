@@ -1,20 +1,24 @@
 import {useCallback} from 'react';
+import {useLedgerStore} from '@context/LedgerStoreContext';
 import {useShowOverlay} from '@context/OverlayContext';
 import {useEntryCommands} from '@hooks/useEntryCommands';
-import {useFocusedLedger} from '@hooks/useFocusedLedger';
 import {listEntriesOnDate} from '@ledger/entries';
+import {getFilterPredicate} from '@ledger/filter';
 import {summarizeDay} from '@ledger/summaries';
 import type {DateKey} from '@ledger/types';
 import {DayEntriesSheet} from './partials/DayEntriesSheet';
 
 /** Returns a function that lists a day's entries in a sheet. */
 export function useDayEntriesSheet(): (date: DateKey) => Promise<void> {
-  const {ledger, predicate} = useFocusedLedger();
+  const store = useLedgerStore();
   const {addEntry, editEntry, deleteEntry} = useEntryCommands();
   const showOverlay = useShowOverlay();
 
   return useCallback(
     async date => {
+      // Read on demand, so that a change to the ledger does not render every day cell again.
+      const {ledger, today} = store.state.getState();
+      const predicate = getFilterPredicate(ledger.filter, today);
       // The sheet's result is the chosen command, which must run after the sheet has closed.
       const runCommand = await showOverlay<() => void>('sheet', close => (
         <DayEntriesSheet
@@ -27,6 +31,6 @@ export function useDayEntriesSheet(): (date: DateKey) => Promise<void> {
       ));
       runCommand?.();
     },
-    [ledger, predicate, showOverlay, addEntry, editEntry, deleteEntry],
+    [store, showOverlay, addEntry, editEntry, deleteEntry],
   );
 }
