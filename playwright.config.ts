@@ -12,6 +12,7 @@ export default defineConfig({
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts'},
     {name: 'screenshots', testMatch: 'screenshots.ts'},
+    {name: 'icons', testDir: 'scripts', testMatch: 'generateIcons.ts'},
   ],
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,

@@ -1,6 +1,7 @@
 import {AppRegistry} from 'react-native';
 import {App} from '../App';
 import {loadFonts} from './page/fonts';
+import {emulateFontScale} from './page/fontScale';
 import {trackSafeAreaInsets} from './page/safeAreaInsets';
 import {emulateNativeTextInputs} from './page/textInputBehavior';
 import {createPreviewServices} from './previewServices';
@@ -10,6 +11,7 @@ const APP_KEY = 'Homestretch';
 async function startPreview(): Promise<void> {
   const query = new URLSearchParams(location.search);
   trackSafeAreaInsets(query);
+  emulateFontScale(query);
   emulateNativeTextInputs();
   const [services] = await Promise.all([createPreviewServices(query), loadFonts()]);
 

@@ -18,6 +18,7 @@ export type RootStackParamList = {
   Insights: undefined;
   Settings: undefined;
   Venues: undefined;
+  Privacy: undefined;
 };
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

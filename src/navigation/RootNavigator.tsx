@@ -5,6 +5,7 @@ import type {RootStackParamList} from '@constants/routes';
 import {useTheme} from '@context/ThemeContext';
 import {EntryEditorScreen} from '@screens/EntryEditorScreen/EntryEditorScreen';
 import {InsightsScreen} from '@screens/InsightsScreen/InsightsScreen';
+import {PrivacyScreen} from '@screens/PrivacyScreen/PrivacyScreen';
 import {SettingsScreen} from '@screens/SettingsScreen/SettingsScreen';
 import {VenuesScreen} from '@screens/VenuesScreen/VenuesScreen';
 import {TabNavigator} from './TabNavigator';
@@ -31,6 +32,7 @@ export function RootNavigator() {
         <Stack.Screen name="Insights" component={InsightsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Venues" component={VenuesScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

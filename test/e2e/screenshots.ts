@@ -23,7 +23,10 @@ for (const {device, language, colorScheme} of variants) {
 
     for (const state of APP_STATES) {
       test(state.name, async ({page}) => {
-        await openState(page, state, language, {insets: device.insets});
+        await openState(page, state, language, {
+          insets: device.insets,
+          fontScale: device.fontScale ?? '1',
+        });
         await page.screenshot({path: `${OUTPUT_DIRECTORY}/${variantName}/${state.name}.png`});
       });
     }

@@ -171,3 +171,14 @@ test('the week can start on Monday', async () => {
   const [firstWeekday] = screen.getAllByText(/^(Sun|Mon)$/, {includeHiddenElements: true});
   expect(firstWeekday).toHaveTextContent('Mon');
 });
+
+test.each(['Inter', 'IBM Plex Sans JP', 'Font Awesome Free'])(
+  'Privacy and licences credits %s',
+  async name => {
+    await openSettings();
+
+    await pressButton(/^Privacy and licences/);
+
+    expect(screen.getByText(name)).toBeOnTheScreen();
+  },
+);

@@ -11,6 +11,7 @@ export {importing} from './importing';
 export {insights} from './insights';
 export {ledger} from './ledger';
 export {limit} from './limit';
+export {privacy} from './privacy';
 export {rankings} from './rankings';
 export {settings} from './settings';
 export {totals} from './totals';

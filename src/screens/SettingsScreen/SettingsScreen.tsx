@@ -1,5 +1,6 @@
 import {faCalendarWeek} from '@fortawesome/free-solid-svg-icons/faCalendarWeek';
 import {faCircleHalfStroke} from '@fortawesome/free-solid-svg-icons/faCircleHalfStroke';
+import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import {faFileCsv} from '@fortawesome/free-solid-svg-icons/faFileCsv';
 import {faGaugeHigh} from '@fortawesome/free-solid-svg-icons/faGaugeHigh';
 import {faLanguage} from '@fortawesome/free-solid-svg-icons/faLanguage';
@@ -9,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/molecules/ListRow';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {ScrollingScreen} from '@components/templates/ScrollingScreen';
+import {APP_VERSION} from '@constants/appInfo';
 import {useFormatter} from '@context/FormatterContext';
 import {useRootNavigation} from '@hooks/useRootNavigation';
 import {formatNumber} from '@utils/numberFormat';
@@ -64,6 +66,14 @@ export function SettingsScreen() {
             onPress={() => editDisplaySetting(name)}
           />
         ))}
+      </RowGroup>
+      <RowGroup title={t('settings.aboutSection')}>
+        <ListRow
+          icon={faCircleInfo}
+          label={t('privacy.title')}
+          value={APP_VERSION}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </RowGroup>
     </ScrollingScreen>
   );

@@ -3,12 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {IconTile} from '@components/atoms/IconTile';
 import {Meter} from '@components/atoms/Meter';
+import {TitledCard} from '@components/molecules/TitledCard';
 import {GAP, TOUCH_TARGET} from '@constants/metrics';
 import {RACE_TYPE_ICONS} from '@constants/raceTypeIcons';
 import type {mapRaceTypeRates} from '../mappers';
 import {FigureButton} from './FigureButton';
 import {FigureValue} from './FigureValue';
-import {TitledCard} from './TitledCard';
 
 const MIN_FULL_SCALE_RATE = 120;
 

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
+import {TitledCard} from '@components/molecules/TitledCard';
 import {AxisLabel} from '@components/organisms/charts/AxisLabel';
 import {BarMarks} from '@components/organisms/charts/BarMarks';
 import {DEFAULT_AXIS_WIDTH, ValueAxis} from '@components/organisms/charts/ValueAxis';
@@ -8,7 +9,6 @@ import {useElementSize} from '@hooks/useElementSize';
 import {calculateChartScale} from '@ledger/chartScale';
 import {MIN_SAMPLE_SIZE, type mapWeekdays} from '../mappers';
 import {FigureButton} from './FigureButton';
-import {TitledCard} from './TitledCard';
 
 const PLOT_HEIGHT = 160;
 const MAX_SECTION_COUNT = 5;

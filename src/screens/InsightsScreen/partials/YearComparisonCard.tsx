@@ -4,10 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Divider} from '@components/atoms/Divider';
 import {AmountMetrics} from '@components/molecules/AmountMetrics';
+import {TitledCard} from '@components/molecules/TitledCard';
 import type {mapYearsToDate} from '../mappers';
 import {FigureButton} from './FigureButton';
 import {FigureValue} from './FigureValue';
-import {TitledCard} from './TitledCard';
 
 export function YearComparisonCard({years}: {years: ReturnType<typeof mapYearsToDate>}) {
   const {t} = useTranslation();

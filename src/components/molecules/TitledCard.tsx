@@ -1,8 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
-import {AppText} from '@components/atoms/AppText';
-import {Card} from '@components/atoms/Card';
 import {GUTTER} from '@constants/metrics';
+import {AppText} from '../atoms/AppText';
+import {Card} from '../atoms/Card';
 
 export function TitledCard({title, children}: PropsWithChildren<{title: string}>) {
   return (

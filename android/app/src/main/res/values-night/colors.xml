@@ -1,0 +1,3 @@
+<resources>
+    <color name="action">#C7FF70</color>
+</resources>
