@@ -1,7 +1,7 @@
 import {formatDateKey} from '@ledger/dates';
 import type {LanguageCode} from '@ledger/types';
 import type {Services} from '@services/Services';
-import {createScenarioRepository} from './scenarios';
+import {createScenarioOverrides, createScenarioRepository} from './scenarios';
 import {BrowserDatePicker} from './standIns/BrowserDatePicker';
 import {createBrowserFileGateway} from './standIns/browserFileGateway';
 
@@ -22,5 +22,6 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
       document.documentElement.style.colorScheme =
         appearance === 'system' ? 'light dark' : appearance;
     },
+    ...createScenarioOverrides(query),
   };
 }

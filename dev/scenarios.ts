@@ -3,6 +3,7 @@ import type {DateKey, LanguageCode} from '@ledger/types';
 import {createKeyValueStorage} from '@native/keyValueStorage';
 import type {KeyValueStorage} from '@services/KeyValueStorage';
 import type {LedgerRepository, StoredLedger} from '@services/LedgerRepository';
+import type {Services} from '@services/Services';
 import {createLedgerRepository} from '@storage/ledgerRepository';
 import {createExtremeLedger} from './sampleData/extremeLedger';
 import {generateLedger} from './sampleData/generateLedger';
@@ -36,7 +37,11 @@ function parseEntryCount(count: string | null): number {
 }
 
 function rejectOperation(): Promise<never> {
-  return Promise.reject(new Error('Simulated storage failure'));
+  return Promise.reject(new Error('Simulated device failure'));
+}
+
+function suspendOperation(): Promise<never> {
+  return new Promise(() => {});
 }
 
 /** Selects by the `scenario` query parameter. Only the default, with no parameter, persists. */
@@ -52,6 +57,9 @@ export async function createScenarioRepository(
     case null:
       return createSeededRepository(createKeyValueStorage(), createSampleLedger);
     case 'sample':
+    case 'file-error':
+    case 'file-pending':
+    case 'render-error':
       return createMemoryRepository(createSampleLedger());
     case 'reminder': {
       const ledger = createSampleLedger();
@@ -69,7 +77,7 @@ export async function createScenarioRepository(
     case 'extreme':
       return createMemoryRepository(createExtremeLedger(endDate, language));
     case 'loading':
-      return {...createMemoryRepository(), list: () => new Promise(() => {})};
+      return {...createMemoryRepository(), list: suspendOperation};
     case 'read-error':
       return {...createMemoryRepository(createSampleLedger()), list: rejectOperation};
     case 'write-error':
@@ -81,9 +89,24 @@ export async function createScenarioRepository(
         replaceAll: rejectOperation,
       };
     default:
-      throw new Error(
-        'Unknown scenario: expected sample, reminder, empty, large, extreme, loading, read-error ' +
-          `or write-error, received ${scenario}`,
-      );
+      throw new Error(`Unknown scenario: ${scenario}. docs/development.md lists the scenarios.`);
+  }
+}
+
+function throwRenderError(): never {
+  throw new Error('Simulated render failure');
+}
+
+/** Returns the services, other than the repository, that the scenario makes fail or stall. */
+export function createScenarioOverrides(query: URLSearchParams): Partial<Services> {
+  switch (query.get('scenario')) {
+    case 'file-error':
+      return {fileGateway: {pickFiles: rejectOperation, prepareFile: rejectOperation}};
+    case 'file-pending':
+      return {fileGateway: {pickFiles: suspendOperation, prepareFile: suspendOperation}};
+    case 'render-error':
+      return {DatePicker: throwRenderError};
+    default:
+      return {};
   }
 }

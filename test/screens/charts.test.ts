@@ -103,7 +103,7 @@ test('a screen reader can step through the points of Fit all', async () => {
   await selectOption('Cumulative');
   await toggleOption('Fit all');
 
-  await fireAccessibilityAction(screen.getByRole('slider'), 'decrement');
+  await fireAccessibilityAction(screen.getByRole('adjustable'), 'decrement');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({text: 'Fri, Jan 2, 2026, −¥200'});
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: 'Fri, Jan 2, 2026, −¥200'});
 });

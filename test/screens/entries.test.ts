@@ -61,3 +61,12 @@ test('mounts only the first rows of a long ledger', async () => {
 
   expect(listRowLabels().length).toBeLessThan(30);
 });
+
+test('shows a venue name that resembles a translation template as written', async () => {
+  const venue = {...TODA, name: '{{date}} $t(common.ok) $&'};
+  await openEntries({venues: [venue], entries: [buildEntry({venue})]});
+
+  await longPressElement(getButton(/Boat/));
+
+  expect(screen.getByText(`${venue.name} on Dec 27 (−¥1,000)`, {exact: false})).toBeOnTheScreen();
+});

@@ -30,7 +30,7 @@ describe('amounts', () => {
     expect(screen.getByText('−¥570')).toBeOnTheScreen();
   });
 
-  test('gain separators as digits are typed', async () => {
+  test('gain separators when the field loses focus', async () => {
     const {user} = await openNewEntry();
 
     await user.type(getField('Bought'), '1234567');

@@ -1,8 +1,23 @@
 import {StyleSheet} from 'react-native';
-import {AMOUNT_FONT_FAMILY} from '@constants/typography';
+import {AMOUNT_FONT_FAMILY, type TextVariant} from '@constants/typography';
 import {AppText, type AppTextProps} from './AppText';
 
-const MAX_DISPLAY_LENGTH = 11;
+const WIDE_CHARACTERS = /[\u3000-\uFFEF]/g;
+
+/** The longest text of each large variant, where a Japanese character counts twice. */
+const VARIANT_LIMITS: Partial<Record<TextVariant, {length: number; smallerVariant: TextVariant}>> =
+  {
+    display: {length: 11, smallerVariant: 'heading'},
+    heading: {length: 16, smallerVariant: 'subheading'},
+    subheading: {length: 21, smallerVariant: 'control'},
+  };
+
+function fitVariant(variant: TextVariant, text: string): TextVariant {
+  const limit = VARIANT_LIMITS[variant];
+  return limit && text.replace(WIDE_CHARACTERS, '00').length > limit.length
+    ? fitVariant(limit.smallerVariant, text)
+    : variant;
+}
 
 interface AmountTextProps extends Omit<AppTextProps, 'numberOfLines'> {
   children: string;
@@ -10,12 +25,10 @@ interface AmountTextProps extends Omit<AppTextProps, 'numberOfLines'> {
 
 /** A formatted figure. It never truncates: its neighbours shrink or wrap instead. */
 export function AmountText({variant = 'bodyStrong', style, ...textProps}: AmountTextProps) {
-  const isTooLongForDisplay =
-    variant === 'display' && textProps.children.length > MAX_DISPLAY_LENGTH;
   return (
     <AppText
       testID="amount"
-      variant={isTooLongForDisplay ? 'heading' : variant}
+      variant={fitVariant(variant, textProps.children)}
       style={[styles.amount, style]}
       {...textProps}
     />

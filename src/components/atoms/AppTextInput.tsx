@@ -16,6 +16,8 @@ export function AppTextInput({label, style, ...inputProps}: AppTextInputProps) {
   return (
     <TextInput
       aria-label={label}
+      // Autocorrection rewrites romanised names. Japanese keyboards may need it for conversion.
+      autoCorrect={language === 'ja' || Boolean(inputProps.multiline)}
       disableFullscreenUI
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: 6,
   },
-  regular: {minHeight: 52, gap: 8, paddingHorizontal: 12, borderRadius: RADIUS.button},
+  regular: {minHeight: 52, gap: 8, paddingHorizontal: 6, borderRadius: RADIUS.button},
   small: {minHeight: 36, gap: 6, paddingHorizontal: 14, borderRadius: RADIUS.pill},
   label: {flexShrink: 1, textAlign: 'center'},
 });

@@ -61,33 +61,43 @@ export const EntryRow = memo(function EntryRow({
       onPress={() => onEdit(entry)}
       style={styles.row}>
       <IconTile icon={RACE_TYPE_ICONS[entry.raceType]} tone={entry.raceType} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {venueName}
-          {raceDetails !== '' && (
-            <AppText variant="caption" color="textMuted">{`  ${raceDetails}`}</AppText>
-          )}
-        </AppText>
-        {entry.memo !== '' && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.memo}>
-            {entry.memo.replace(/\s+/g, ' ')}
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            {venueName}
+            {raceDetails !== '' && (
+              <AppText variant="caption" color="textMuted">{`  ${raceDetails}`}</AppText>
+            )}
           </AppText>
-        )}
-      </View>
-      <View style={styles.amounts}>
-        <ProfitText profit={calculateProfit(entry)} isInRow />
-        <AmountText variant="caption" color="textMuted" style={styles.amountDetail}>
-          {formatBoughtAndPayout(entry)}
-        </AmountText>
+          <ProfitText profit={calculateProfit(entry)} isInRow />
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            style={[styles.fill, styles.memo]}>
+            {entry.memo.replace(/\s+/g, ' ') || t(`ledger.raceTypes.${entry.raceType}`)}
+          </AppText>
+          <AmountText variant="caption" color="textMuted" style={styles.amountDetail}>
+            {formatBoughtAndPayout(entry)}
+          </AmountText>
+        </View>
       </View>
     </AppPressable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, paddingVertical: 11},
-  text: {flex: 1, marginLeft: GAP, marginRight: 8},
+  row: {
+    gap: GAP,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
+  fill: {flex: 1},
+  line: {flexDirection: 'row', gap: 8},
   memo: {fontFamily: MEMO_FONT_FAMILY},
-  amounts: {alignItems: 'flex-end'},
   amountDetail: {textAlign: 'right'},
 });

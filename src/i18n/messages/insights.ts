@@ -6,8 +6,8 @@ export const insights = defineMessages(
     footnote: 'Tap a figure to see what it means. Past results do not predict future ones.',
     tooLittleData: 'Too little data',
     none: 'None',
-    dayBasis_one: 'From {{count, number}} active day',
-    dayBasis_other: 'From {{count, number}} active days',
+    dayBasis_one: '{{count, number}} active day',
+    dayBasis_other: '{{count, number}} active days',
     returnRateExplanation: 'Your payout as a share of what you bought, so 100% is breaking even.',
     withoutBest: 'Without best entry',
     withoutBestExplanation:

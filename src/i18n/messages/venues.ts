@@ -31,7 +31,7 @@ export const venues = defineMessages(
     renameTitle: '名前を変更',
     name: '開催場名',
     nameRequired: '名前を入力してください',
-    mergeTitle: '開催場を統合しますか？',
+    mergeTitle: '統合しますか？',
     mergeMessage:
       '「{{target}}」はすでにあります。「{{source}}」の記録をすべて移動します。この操作は取り消せません。',
     merge: '統合',

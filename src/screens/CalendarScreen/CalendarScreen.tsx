@@ -15,11 +15,15 @@ import {useCalendarScreen} from './useCalendarScreen';
 import {useTotalsExpansion} from './useTotalsExpansion';
 
 export function CalendarScreen() {
-  const {isLandscape} = useWindowLayout();
+  const {isLandscape, isShort} = useWindowLayout();
   const calendar = useCalendarScreen();
   const {ledger, selectedDate, summary} = calendar;
   const {addEntry, editEntry, deleteEntry} = useEntryCommands();
   const {isExpanded, listRef, toggleExpansion} = useTotalsExpansion();
+
+  const emptyDay = <EmptyDay date={selectedDate} entriesByMonth={ledger.entriesByMonth} />;
+  // Below the grid of a short screen, a new user would not see the first message.
+  const startsWithMessage = isShort && ledger.entriesByMonth.size === 0;
 
   const monthGrid = (
     <MonthGrid
@@ -72,12 +76,11 @@ export function CalendarScreen() {
             ListHeaderComponent={
               <>
                 {calendar.isBackupDue && <BackupReminder />}
+                {startsWithMessage && emptyDay}
                 {!isLandscape && monthGrid}
               </>
             }
-            ListEmptyComponent={
-              <EmptyDay date={selectedDate} entriesByMonth={ledger.entriesByMonth} />
-            }
+            ListEmptyComponent={startsWithMessage ? null : emptyDay}
           />
           <AddEntryButton onPress={() => addEntry(selectedDate)} />
         </View>

@@ -21,7 +21,7 @@ export function EntriesScreen() {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const entries = useEntriesScreen();
-  const {ledger, today, scope, query, listKey, days, clearScope} = entries;
+  const {ledger, scope, query, listKey, days, clearScope} = entries;
   const listRef = useRef<EntryListRef>(null);
   const {addEntry, editEntry, deleteEntry} = useEntryCommands();
   const scopeCondition = scope && {
@@ -68,7 +68,7 @@ export function EntriesScreen() {
           onClearScope={scope && clearScope}
         />
       )}
-      <AddEntryButton onPress={() => addEntry(today)} />
+      <AddEntryButton onPress={() => addEntry(entries.newEntryDate)} />
     </ScreenLayout>
   );
 }

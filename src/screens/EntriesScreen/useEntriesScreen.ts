@@ -8,6 +8,7 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import type {TabParamList} from '@constants/routes';
 import {useFocusedLedger} from '@hooks/useFocusedLedger';
 import {useRowLimit} from '@hooks/useRowLimit';
+import {isDateKey} from '@ledger/dates';
 import {createScopePredicate, type EntryScope} from '@ledger/entryScope';
 import {combinePredicates} from '@ledger/filter';
 import {createSearchPredicate} from '@ledger/search';
@@ -56,7 +57,8 @@ export function useEntriesScreen() {
 
   return {
     ledger,
-    today,
+    /** A list of one day adds to that day, so that the new entry appears in it. */
+    newEntryDate: scope?.kind === 'period' && isDateKey(scope.key) ? scope.key : today,
     scope,
     clearScope,
     isSearching,

@@ -19,11 +19,12 @@ import {MemoKeyBar} from './partials/MemoKeyBar';
 import {RaceDetailsField} from './partials/RaceDetailsField';
 import {RaceTypeTiles} from './partials/RaceTypeTiles';
 import {VenueField} from './partials/VenueField';
+import {useBlurOnKeyboardHide} from './useBlurOnKeyboardHide';
 import {useEntryEditorScreen} from './useEntryEditorScreen';
 import {useMemoInsertion} from './useMemoInsertion';
 
 // The space between the cursor and the keyboard: the bar above the keyboard and the venue chips.
-const CURSOR_CLEARANCE = {portrait: 150, landscape: 62};
+const CURSOR_CLEARANCE = {portrait: 150, landscapeMemo: 58, landscape: 12};
 
 export function EntryEditorScreen() {
   const {t} = useTranslation();
@@ -35,6 +36,8 @@ export function EntryEditorScreen() {
   const [isMemoFocused, setIsMemoFocused] = useState(false);
   const updateMemo = (memo: string) => updateForm({memo});
   const {trackSelection, insertText} = useMemoInsertion(inputRefs.memo, form.memo, updateMemo);
+
+  useBlurOnKeyboardHide(inputRefs.memo);
 
   const saveButton: ButtonProps = {label: t('common.save'), onPress: editor.saveAndClose};
   const saveAndNextButton: ButtonProps = {
@@ -55,7 +58,11 @@ export function EntryEditorScreen() {
         onDelete={editor.deleteAndClose}
       />
       <KeyboardAwareScrollView
-        bottomOffset={isLandscape ? CURSOR_CLEARANCE.landscape : CURSOR_CLEARANCE.portrait}
+        bottomOffset={
+          isLandscape
+            ? CURSOR_CLEARANCE[isMemoFocused ? 'landscapeMemo' : 'landscape']
+            : CURSOR_CLEARANCE.portrait
+        }
         keyboardShouldPersistTaps="handled">
         <Panes>
           <Pane>

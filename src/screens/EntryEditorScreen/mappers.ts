@@ -15,7 +15,7 @@ import {findVenueByName, getVenue} from '@ledger/venues';
 import {formatNumber} from '@utils/numberFormat';
 
 function formatAmountInput(amount: number): string {
-  return amount === 0 ? '' : formatNumber(amount);
+  return amount === 0 ? '' : String(amount);
 }
 
 const BLANK_FIELDS = {bought: '', payout: '', memo: ''};
@@ -64,7 +64,7 @@ export function changeRaceType(
 /** Invalid text stays as it is, with its message. */
 export function incrementAmountInput(text: string, increment: number): string {
   const {amount} = parseAmount(text);
-  return amount === undefined ? text : formatNumber(amount + increment);
+  return amount === undefined ? text : String(amount + increment);
 }
 
 export function mapEntryToForm(entry: Entry, venues: readonly Venue[]): EntryForm {
@@ -80,15 +80,8 @@ export function mapEntryToForm(entry: Entry, venues: readonly Venue[]): EntryFor
   };
 }
 
-/** Adds thousands separators to a valid amount. Other text stays as entered, to get a message. */
-export function regroupAmountInput(previousText: string, text: string): string {
-  // One keystroke leaves the field's own separators in the wrong positions: 3,000 becomes 3,0000.
-  const isKeystroke = Math.abs(text.length - previousText.length) === 1;
-  const addsSeparator = text.split(',').length > previousText.split(',').length;
-  const {amount} = parseAmount(isKeystroke && !addsSeparator ? text.replace(/,/g, '') : text);
-  if (amount === undefined) {
-    return text;
-  }
-  // Leading zeros stay, so that the first digit of 3,000 can be replaced.
-  return amount === 0 || /^,?0/.test(text) ? text.replace(/,/g, '') : formatNumber(amount);
+/** Adds thousands separators to a valid amount. Other text stays as entered, with its message. */
+export function groupAmountInput(text: string): string {
+  const {amount} = parseAmount(text);
+  return amount ? formatNumber(amount) : text;
 }

@@ -14,6 +14,7 @@ const openVenues = pressRow('venues.title');
 
 export const SETTINGS_STATES = [
   {name: 'launch', scenarios: ['loading', 'read-error'], steps: []},
+  {name: 'render-failure', scenarios: ['render-error'], steps: [pressButton('entries.add')]},
   {name: 'settings', scenarios: ['sample', 'extreme', 'empty'], steps: [openSettings]},
   {name: 'settings-language', steps: [openSettings, pressRow('settings.language')]},
   {
@@ -26,6 +27,25 @@ export const SETTINGS_STATES = [
     ],
   },
   {name: 'settings-limit', steps: [openSettings, pressRow('limit.title')]},
+  {name: 'privacy', steps: [openSettings, pressRow('privacy.title')]},
+  {name: 'settings-appearance', steps: [openSettings, pressRow('settings.appearance')]},
+  {name: 'settings-week-start', steps: [openSettings, pressRow('settings.weekStart')]},
+  {name: 'export-saved', steps: [openSettings, pressButton('backup.export')]},
+  {
+    name: 'export',
+    scenarios: ['file-error', 'file-pending'],
+    steps: [openSettings, pressButton('backup.export')],
+  },
+  {
+    name: 'venues-merge',
+    steps: [
+      openSettings,
+      openVenues,
+      pressButtonContaining('venues.rename'),
+      ({fillField, language}) => fillField('venues.name', {en: 'Kyoto', ja: '京都'}[language]),
+      pressButton('common.save'),
+    ],
+  },
   {name: 'venues', scenarios: ['sample', 'extreme', 'empty'], steps: [openSettings, openVenues]},
   {
     name: 'venues-rename',

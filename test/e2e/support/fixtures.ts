@@ -1,7 +1,9 @@
 import {test as baseTest, expect} from '@playwright/test';
 
-// Library code causes these on react-native-web only.
 const IGNORED_CONSOLE_ERRORS = [
+  // The render-error scenario throws this on purpose.
+  /Simulated render failure/,
+  // Library code causes these on react-native-web only.
   /Accessing element\.ref was removed/,
   /Unknown event handler property/,
 ];

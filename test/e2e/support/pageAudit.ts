@@ -47,7 +47,8 @@ export function findLayoutFaults() {
           box = intersectBoxes(box, bounds);
         }
       }
-      if (hasArea(box)) {
+      // A toast is opaque and is meant to cover the screen for a moment.
+      if (hasArea(box) && !node.parentElement.closest('[data-testid=toast]')) {
         visibleLines.push({node, box});
       }
     }

@@ -32,6 +32,7 @@ export function createDriver(page: Page, language) {
   const getControl = (role, key) => page.getByRole(role, {name: t(key), exact: true});
   return {
     page,
+    language,
     t,
     openTab: key => getControl('tab', key).click(),
     pressButton: key => getControl('button', key).first().click(),

@@ -7,6 +7,7 @@ import {AppText} from '../../atoms/AppText';
 
 export function ImportCounts({counts}: {counts: readonly {label: string; count: number}[]}) {
   const styles = useStyles();
+  const variant = counts.every(({count}) => count < 1000) ? 'title' : 'subheading';
   return (
     <View style={styles.row}>
       {counts.map(({label, count}) => (
@@ -15,9 +16,7 @@ export function ImportCounts({counts}: {counts: readonly {label: string; count: 
           accessible
           aria-label={`${label} ${formatNumber(count)}`}
           style={styles.tile}>
-          <AmountText variant={count < 1000 ? 'title' : 'subheading'}>
-            {formatNumber(count)}
-          </AmountText>
+          <AmountText variant={variant}>{formatNumber(count)}</AmountText>
           <AppText variant="caption" color="textMuted" style={styles.label}>
             {label}
           </AppText>
@@ -32,7 +31,6 @@ const useStyles = createThemedStyles(colors => ({
   tile: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: 4,
     paddingVertical: 10,
     borderRadius: RADIUS.button,

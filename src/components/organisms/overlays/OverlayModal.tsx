@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {StyleSheet} from 'react-native';
+import {Pressable, StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -35,14 +35,20 @@ export function OverlayModal(props: PropsWithChildren<OverlayModalProps>) {
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={duration}
-      backdropColor={colors.backdrop}
+      // Screen readers use the overlay's own buttons instead.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          onPress={onDismiss}
+          style={[styles.backdrop, {backgroundColor: colors.backdrop}]}
+        />
+      }
       backdropOpacity={1}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
       useNativeDriver
       onAccessibilityEscape={onDismiss}
       onBackButtonPress={onDismiss}
-      onBackdropPress={onDismiss}
       onModalHide={onHidden}
       style={[
         styles[kind],
@@ -54,6 +60,7 @@ export function OverlayModal(props: PropsWithChildren<OverlayModalProps>) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: {flex: 1},
   sheet: {margin: 0, justifyContent: 'flex-end'},
   dialog: {margin: 0},
 });

@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {RADIUS} from '@constants/metrics';
 import {useDismissOverlay} from '@context/OverlayContext';
 import {createThemedStyles} from '@context/ThemeContext';
+import {useWindowLayout} from '@context/useWindowLayout';
 import {AnnouncedText} from '../../atoms/AnnouncedText';
 import {AppTextInput} from '../../atoms/AppTextInput';
 import {Dialog, type DialogProps} from './Dialog';
@@ -22,6 +24,8 @@ export function TextPromptDialog(props: TextPrompt & {onSubmit: (text: string) =
   const {t} = useTranslation();
   const styles = useStyles();
   const dismiss = useDismissOverlay();
+  const {isLandscape} = useWindowLayout();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const [text, setText] = useState(initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const error = validateText(text);
@@ -37,6 +41,8 @@ export function TextPromptDialog(props: TextPrompt & {onSubmit: (text: string) =
   return (
     <Dialog
       {...dialogProps}
+      // In landscape only the title and the input fit above the keyboard.
+      message={isLandscape && isKeyboardVisible ? undefined : dialogProps.message}
       buttons={[
         {label: t('common.cancel'), variant: 'secondary', onPress: dismiss},
         {label: t('common.save'), onPress: submitText},
@@ -48,6 +54,7 @@ export function TextPromptDialog(props: TextPrompt & {onSubmit: (text: string) =
         keyboardType={keyboardType}
         autoFocus
         returnKeyType="done"
+        inputAccessoryViewButtonLabel={t('common.save')}
         onChangeText={setText}
         onSubmitEditing={submitText}
         style={[styles.input, showsError && styles.invalidInput]}

@@ -1,7 +1,7 @@
 import {useEffect, useState, type PropsWithChildren} from 'react';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {ANIMATION_DURATION_MS, GAP, GUTTER, RADIUS} from '@constants/metrics';
 import {createThemedStyles} from '@context/ThemeContext';
 import {ToastContext, type ToastContent} from '@context/ToastContext';
@@ -43,6 +43,7 @@ export function ToastProvider({children}: PropsWithChildren) {
           offset={{opened: insets.bottom + TAB_BAR_CLEARANCE}}
           style={[styles.container, {bottom: insets.bottom + clearance + ADD_BUTTON_CLEARANCE}]}>
           <Animated.View
+            testID="toast"
             entering={FadeIn.duration(ANIMATION_DURATION_MS)}
             style={[styles.toast, !toast.action && styles.passive]}>
             <AnnouncedText variant="control" color="onBrand" style={styles.message}>

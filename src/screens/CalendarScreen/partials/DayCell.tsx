@@ -81,9 +81,8 @@ const useStyles = createThemedStyles(colors => ({
   cell: {
     flexGrow: 1,
     alignItems: 'center',
-    minHeight: 45,
     margin: 1,
-    paddingVertical: 3,
+    paddingTop: 3,
     borderRadius: RADIUS.tile,
   },
   selectionRing: {

@@ -5,6 +5,7 @@ import {AppText} from '@components/atoms/AppText';
 import {Card} from '@components/atoms/Card';
 import {GAP} from '@constants/metrics';
 import {useFormatter} from '@context/FormatterContext';
+import {useWindowLayout} from '@context/useWindowLayout';
 import {useElementSize} from '@hooks/useElementSize';
 import {buildMonthGrid, listWeekdays} from '@ledger/dates';
 import {listDayTotals, type MonthSummary} from '@ledger/summaries';
@@ -12,6 +13,7 @@ import type {DateKey, WeekStart} from '@ledger/types';
 import {DayCell, type DayHandlers} from './DayCell';
 
 const SWIPE_DISTANCE = 48;
+const WEEK_HEIGHTS = {regular: 47, short: 43};
 
 // The widest figure of a cell, −99,999, fits when the grid is this many times the font size.
 const GRID_WIDTH_PER_FONT_SIZE = 34;
@@ -29,6 +31,7 @@ interface MonthGridProps extends DayHandlers {
 export function MonthGrid(props: MonthGridProps) {
   const {summary, weekStart, today, selectedDate, onSwipe, ...dayHandlers} = props;
   const {formatWeekday} = useFormatter();
+  const {isShort} = useWindowLayout();
   const {size, onLayout} = useElementSize();
   const month = summary.total.key;
   const weeks = useMemo(() => buildMonthGrid(month, weekStart), [month, weekStart]);
@@ -60,7 +63,9 @@ export function MonthGrid(props: MonthGridProps) {
           ))}
         </View>
         {weeks.map((dates, weekIndex) => (
-          <View key={weekIndex} style={styles.week}>
+          <View
+            key={weekIndex}
+            style={[styles.week, {minHeight: WEEK_HEIGHTS[isShort ? 'short' : 'regular']}]}>
             {dates.map((date, columnIndex) => (
               <View key={columnIndex} style={styles.column}>
                 {date && (

@@ -12,6 +12,7 @@ import {ProfitText} from '@components/atoms/ProfitText';
 import {AmountMetrics} from '@components/molecules/AmountMetrics';
 import {MetricRow} from '@components/molecules/MetricRow';
 import {useFormatter} from '@context/FormatterContext';
+import {useWindowLayout} from '@context/useWindowLayout';
 import type {Aggregate} from '@ledger/aggregate';
 import {getMonthFraction, getMonthKey} from '@ledger/dates';
 import type {LimitUsage} from '@ledger/monthlyLimit';
@@ -39,6 +40,7 @@ export function MonthTotalsBar({
 }: MonthTotalsBarProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const {isShort} = useWindowLayout();
   const dayCounts = DAY_COUNT_FIELDS.map(field => ({
     label: t(`ledger.${field}`),
     value: String(total[field]),
@@ -55,13 +57,14 @@ export function MonthTotalsBar({
     <AppPressable aria-label={description} aria-expanded={isExpanded} onPress={onPress}>
       <Card variant="hero">
         <View style={styles.titleRow}>
-          <AppText variant="overline" color="onBrandMuted">
+          <AppText variant="overline" color="onBrandMuted" style={styles.title}>
             {t('ledger.profit')}
           </AppText>
+          {isShort && <ProfitText profit={total.profit} variant="heading" isOnBrand />}
           <Icon icon={isExpanded ? faChevronUp : faChevronDown} color="onBrandMuted" size={15} />
         </View>
         <View style={styles.figures}>
-          <ProfitText profit={total.profit} variant="display" isOnBrand />
+          {!isShort && <ProfitText profit={total.profit} variant="display" isOnBrand />}
           <AmountMetrics total={total} isOnBrand />
         </View>
         <Collapsible isExpanded={isExpanded}>
@@ -84,7 +87,8 @@ export function MonthTotalsBar({
 }
 
 const styles = StyleSheet.create({
-  titleRow: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+  title: {flexGrow: 1},
   figures: {gap: 4},
   details: {gap: 10, paddingTop: 10},
 });

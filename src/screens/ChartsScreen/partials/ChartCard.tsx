@@ -48,5 +48,5 @@ export function ChartCard({
 const styles = StyleSheet.create({
   card: {flex: 1, marginHorizontal: GUTTER, marginBottom: GAP, paddingVertical: 8},
   fullScreen: {flex: 1, boxShadow: 'none'},
-  chart: {flex: 1, marginTop: 4, marginRight: GAP},
+  chart: {flex: 1, minHeight: 90, marginTop: 4, marginRight: GAP},
 });

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {AxisLabel} from '@components/organisms/charts/AxisLabel';
@@ -22,6 +22,7 @@ const MIN_DOT_SPACING = 14;
 export function FittedChart({points, metric, size, selectedPoint, onSelect}: ChartProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const plotPageX = useRef(0);
   const values = useMemo(() => points.map(point => point.value), [points]);
   const height = size.height - PERIOD_LABELS_HEIGHT;
   const geometry = useMemo(
@@ -44,7 +45,13 @@ export function FittedChart({points, metric, size, selectedPoint, onSelect}: Cha
   }
 
   function selectTouchedPoint({nativeEvent}: GestureResponderEvent) {
-    selectIndex(Math.floor(nativeEvent.locationX / columnWidth));
+    selectIndex(Math.floor((nativeEvent.pageX - plotPageX.current) / columnWidth));
+  }
+
+  /** During a drag on Android, locationX is relative to whichever view is under the finger. */
+  function startDrag(event: GestureResponderEvent) {
+    plotPageX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    selectTouchedPoint(event);
   }
 
   return (
@@ -52,7 +59,8 @@ export function FittedChart({points, metric, size, selectedPoint, onSelect}: Cha
       <ValueAxis geometry={geometry} axisWidth={axisWidth} isSigned />
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" does not give the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t('ledger.cumulative')}
         aria-valuetext={describePoint(selectedPoint, metric, formatter)}
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
@@ -60,7 +68,7 @@ export function FittedChart({points, metric, size, selectedPoint, onSelect}: Cha
           selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }
         onStartShouldSetResponder={() => true}
-        onResponderGrant={selectTouchedPoint}
+        onResponderGrant={startDrag}
         onResponderMove={selectTouchedPoint}
         style={{height}}>
         <LineMarks

@@ -6,7 +6,7 @@ import {Card} from '@components/atoms/Card';
 import {GAP} from '@constants/metrics';
 import {parseAmount} from '@ledger/amounts';
 import type {EntryForm, EntryFormErrors} from '@ledger/entryForm';
-import {incrementAmountInput, regroupAmountInput} from '../mappers';
+import {incrementAmountInput} from '../mappers';
 import {AMOUNT_FIELDS, type AmountField} from '../useEntryForm';
 import {AmountInput} from './AmountInput';
 import {LiveProfit} from './LiveProfit';
@@ -37,7 +37,7 @@ export function AmountFields(props: AmountFieldsProps) {
             text={form[field]}
             error={errors[field]}
             isActive={field === activeField}
-            onChange={text => onChange({[field]: regroupAmountInput(form[field], text)})}
+            onChange={text => onChange({[field]: text})}
             onFocus={() => onFocus(field)}
           />
         ))}

@@ -1,4 +1,4 @@
-import type {Ref} from 'react';
+import {useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import {AmountText} from '@components/atoms/AmountText';
@@ -11,6 +11,7 @@ import {createThemedStyles, useTheme} from '@context/ThemeContext';
 import {useElementSize} from '@hooks/useElementSize';
 import type {EntryFormErrors} from '@ledger/entryForm';
 import {isCurrencyPrefix} from '@utils/numberFormat';
+import {groupAmountInput} from '../mappers';
 
 const MAX_FONT_SIZE = 28;
 const MIN_FONT_SIZE = 14;
@@ -39,6 +40,9 @@ export function AmountInput(props: AmountInputProps) {
   const styles = useStyles();
   const {currencyLabel} = useFormatter();
   const {size, onLayout} = useElementSize();
+  const [isFocused, setIsFocused] = useState(false);
+  // Rewriting the text during an edit would move the cursor on Android.
+  const visibleText = isFocused ? text : groupAmountInput(text);
   const hasInlineCurrency = currencyLabel.length === 1 && isCurrencyPrefix(currencyLabel);
 
   return (
@@ -55,7 +59,7 @@ export function AmountInput(props: AmountInputProps) {
         <AppTextInput
           ref={inputRef}
           label={label}
-          value={text}
+          value={visibleText}
           placeholder="0"
           placeholderTextColor={colors.onBrandMuted}
           keyboardType="number-pad"
@@ -63,9 +67,13 @@ export function AmountInput(props: AmountInputProps) {
           selectionColor={colors.onBrandMuted}
           allowFontScaling={false}
           onChangeText={onChange}
-          onFocus={onFocus}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus();
+          }}
+          onBlur={() => setIsFocused(false)}
           onLayout={onLayout}
-          style={[styles.input, {fontSize: calculateFontSize(text, size?.width)}]}
+          style={[styles.input, {fontSize: calculateFontSize(visibleText, size?.width)}]}
         />
       </View>
       {error && (

@@ -70,7 +70,8 @@ export const VenueField = memo(function VenueField({
   function selectOption(name: string) {
     onChange({venueName: name});
     if (isFocused) {
-      Keyboard.dismiss();
+      // On iOS, a blur before the name has rendered restores the text that was being composed.
+      requestAnimationFrame(() => Keyboard.dismiss());
     }
   }
 

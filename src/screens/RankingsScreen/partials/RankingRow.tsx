@@ -10,6 +10,7 @@ import {RADIUS} from '@constants/metrics';
 import {RACE_TYPE_ICONS} from '@constants/raceTypeIcons';
 import {useFormatter} from '@context/FormatterContext';
 import {createThemedStyles} from '@context/ThemeContext';
+import {useWindowLayout} from '@context/useWindowLayout';
 import {isDateKey} from '@ledger/dates';
 import type {RankingItem} from '@ledger/rankings';
 import {describeAmounts, joinPhrases} from '@utils/descriptions';
@@ -36,6 +37,7 @@ export function RankingRow({
   const {t} = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
+  const {isCompact} = useWindowLayout();
   const isHighlighted = rank <= HIGHLIGHTED_RANK_COUNT;
   const [title, countLabel] = isDateKey(key)
     ? [
@@ -64,9 +66,11 @@ export function RankingRow({
         <View style={styles.line}>
           <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
             {title}{' '}
-            <AppText variant="caption" color="textMuted">
-              {countLabel}
-            </AppText>
+            {!isCompact && (
+              <AppText variant="caption" color="textMuted">
+                {countLabel}
+              </AppText>
+            )}
           </AppText>
           <ProfitText profit={total.profit} isInRow />
         </View>
