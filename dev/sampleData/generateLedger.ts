@@ -16,7 +16,7 @@ const MAX_ODDS = 10;
 const RETURN_RATIO = 0.9;
 const PAYOUT_UNIT = 10;
 
-export interface LedgerOptions {
+interface LedgerOptions {
   readonly entryCount: number;
   /** The length of the period, which includes `endDate`. */
   readonly dayCount: number;

@@ -17,7 +17,7 @@ export interface EntryFormErrors {
   readonly memo?: 'tooLong';
 }
 
-/** `draft` is null when `errors` has any. */
+/** `draft` is null when there is an error. */
 export function validateEntryForm(form: EntryForm): {
   draft: EntryDraft | null;
   errors: EntryFormErrors;

@@ -37,7 +37,7 @@ function matchVenues(ledger: Ledger, source: ImportSource, createId: IdFactory) 
   return {addedVenues, localIdBySourceId};
 }
 
-/** Decides what importing `source` adds. A date that has any local entry is skipped whole. */
+/** Decides what importing `source` adds. A date with a local entry is skipped whole. */
 export async function planImport(
   ledger: Ledger,
   source: ImportSource,

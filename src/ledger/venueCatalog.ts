@@ -7,7 +7,7 @@ const KATAKANA_OFFSET = 0x60;
 const FACILITY_WORDS = /^ボートレース|(?:競馬|競艇|競輪|オートレース|オート|ボート)場?$/g;
 
 /** A real Japanese venue. It becomes a Venue only when an entry is saved for it. */
-export interface CatalogVenue {
+interface CatalogVenue {
   readonly raceType: string;
   readonly names: Readonly<Record<LanguageCode, string>>;
   readonly spellings: readonly string[];

@@ -1,5 +1,5 @@
 import type {LanguageCode} from '@ledger/types';
-import {createDateFormatter} from './dateFormat';
+import {createDateFormatter} from './dateLabels';
 import {formatCurrency, formatSign} from './numberFormat';
 
 export type Formatter = ReturnType<typeof createFormatter>;

@@ -105,5 +105,7 @@ test('a screen reader can step through the points of Fit all', async () => {
 
   await fireAccessibilityAction(screen.getByRole('adjustable'), 'decrement');
 
-  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: 'Fri, Jan 2, 2026, −¥200'});
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+    text: 'Fri, Jan 2, 2026, −¥200',
+  });
 });

@@ -38,6 +38,15 @@ describe('amounts', () => {
     expect(getField('Bought')).toHaveDisplayValue('1,234,567');
   });
 
+  test('take further digits after a quick amount', async () => {
+    const {user} = await openNewEntry();
+    await pressButton('+1,000');
+
+    await user.type(getField('Bought'), '00');
+
+    expect(getField('Bought')).toHaveDisplayValue('100,000');
+  });
+
   test.each([
     ['12.5', 'Use whole yen, without decimals'],
     ['-300', 'An amount cannot be negative'],

@@ -38,7 +38,7 @@ describe('a new entry', () => {
     await pressButton('+10,000');
     await pressButton('+500');
 
-    expect(getField('Payout')).toHaveDisplayValue('10500');
+    expect(getField('Payout')).toHaveDisplayValue('10,500');
   });
 
   test('drops a bet type that the new race type does not offer', async () => {

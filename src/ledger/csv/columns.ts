@@ -13,7 +13,7 @@ const HEADER_PATTERNS = {
   memo: /^(?:メモ|備考|コメント|買い目|memo|notes?|comments?)$/,
 };
 
-export type CsvField = keyof typeof HEADER_PATTERNS;
+type CsvField = keyof typeof HEADER_PATTERNS;
 
 /** In export order. */
 export const CSV_FIELDS = Object.keys(HEADER_PATTERNS) as CsvField[];

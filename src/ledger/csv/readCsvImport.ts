@@ -9,7 +9,7 @@ import {readStatement} from './readStatement';
 import {recognizeStatement} from './statementLayout';
 import {surveyTable} from './tableSurvey';
 
-export interface CsvImport extends CsvNotes {
+interface CsvImport extends CsvNotes {
   readonly source: ImportSource;
 }
 

@@ -6,13 +6,13 @@ import type {DateKey, DateRange, WeekStart} from '../types';
 // Each function takes one aggregate per active day, oldest first.
 
 /** The profit of the days from `startDate` to `endDate` is minus `amount`. */
-export interface Drawdown extends DateRange {
+interface Drawdown extends DateRange {
   readonly amount: number;
   /** Null when the peak is the 0 before the first day. */
   readonly peakDate: DateKey | null;
 }
 
-export interface Run extends DateRange {
+interface Run extends DateRange {
   readonly dayCount: number;
 }
 
@@ -56,7 +56,7 @@ export function findLongestRun(days: readonly Aggregate[], outcome: 'wins' | 'lo
   return longestRun;
 }
 
-export interface WeekdayTotal {
+interface WeekdayTotal {
   readonly weekday: number;
   readonly total: Aggregate;
 }

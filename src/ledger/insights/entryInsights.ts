@@ -39,5 +39,3 @@ export function calculateEntryInsights(months: readonly MonthSummary[]) {
     hitRate: calculatePercentage(hitCount, total.entryCount),
   };
 }
-
-export type EntryInsights = NonNullable<ReturnType<typeof calculateEntryInsights>>;

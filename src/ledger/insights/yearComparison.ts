@@ -6,7 +6,7 @@ import {getFilterPredicate} from '../filter';
 import {listPeriodTotals, summarizeMonth} from '../summaries';
 import type {DateKey, DateRange, FilterState, Ledger} from '../types';
 
-export interface YearToDate {
+interface YearToDate {
   readonly range: DateRange;
   /** Its key is the year. */
   readonly total: Aggregate;

@@ -85,3 +85,18 @@ export function groupAmountInput(text: string): string {
   const {amount} = parseAmount(text);
   return amount ? formatNumber(amount) : text;
 }
+
+/**
+ * An edit leaves the separators of a valid amount in the wrong positions: 3,000 becomes 3,0000.
+ * This removes those. A separator that the edit inserted stays, to be validated.
+ */
+export function removeStaleSeparators(previousText: string, text: string): string {
+  if (!parseAmount(text).error) {
+    return text;
+  }
+  return text.replace(/,/g, (separator, index) =>
+    previousText.startsWith(text.slice(0, index + 1)) || previousText.endsWith(text.slice(index))
+      ? ''
+      : separator,
+  );
+}

@@ -16,6 +16,6 @@ export interface Figure {
   readonly scope?: EntryScope;
 }
 
-export interface Wording extends Formatter {
+export interface TextFormatter extends Formatter {
   readonly t: TFunction;
 }

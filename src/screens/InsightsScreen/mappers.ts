@@ -4,15 +4,15 @@ import type {Ledger} from '@ledger/types';
 import {getVenue} from '@ledger/venues';
 import {formatRate} from '@utils/numberFormat';
 import {getProfitColors} from '@utils/profitColors';
-import type {Figure, Wording} from './Figure';
+import type {Figure, TextFormatter} from './Figure';
 
 /** A figure that compares entries or days needs at least this many. */
 export const MIN_SAMPLE_SIZE = 2;
 
 const formatOptionalRate = (rate: number | null) => (rate === null ? null : formatRate(rate));
 
-export function mapReturnRates(insights: Insights, {venues}: Ledger, wording: Wording) {
-  const {t, formatDateLabel, formatSignedMoney} = wording;
+export function mapReturnRates(insights: Insights, {venues}: Ledger, formatter: TextFormatter) {
+  const {t, formatDateLabel, formatSignedMoney} = formatter;
   const {total, bestEntry} = insights;
   const overall: Figure = {
     title: t('ledger.returnRate'),
@@ -35,7 +35,7 @@ export function mapReturnRates(insights: Insights, {venues}: Ledger, wording: Wo
   return {overall, withoutBest, bestEntryLabel, bestEntryId: bestEntry.id};
 }
 
-export function mapHitRate({total, hitCount, hitRate}: Insights, {t}: Wording): Figure {
+export function mapHitRate({total, hitCount, hitRate}: Insights, {t}: TextFormatter): Figure {
   return {
     title: t('insights.hitRate'),
     value: total.entryCount < MIN_SAMPLE_SIZE ? null : formatRate(hitRate),
@@ -45,8 +45,8 @@ export function mapHitRate({total, hitCount, hitRate}: Insights, {t}: Wording): 
   };
 }
 
-export function mapDrawdown({total, maxDrawdown}: Insights, wording: Wording): Figure {
-  const {t, formatDateRange, formatSignedMoney} = wording;
+export function mapDrawdown({total, maxDrawdown}: Insights, formatter: TextFormatter): Figure {
+  const {t, formatDateRange, formatSignedMoney} = formatter;
   const figure = {
     title: t('insights.drawdown'),
     basis: t('insights.dayBasis', {count: total.days}),
@@ -71,7 +71,7 @@ export function mapDrawdown({total, maxDrawdown}: Insights, wording: Wording): F
 export function mapRun(
   {total, longestRuns}: Insights,
   outcome: 'wins' | 'losses',
-  {t, formatDateRange}: Wording,
+  {t, formatDateRange}: TextFormatter,
 ): Figure {
   const run = longestRuns[outcome];
   const figure = {
@@ -90,7 +90,7 @@ export function mapRun(
   };
 }
 
-export function mapRaceTypeRates({raceTypeTotals}: Insights, {t}: Wording) {
+export function mapRaceTypeRates({raceTypeTotals}: Insights, {t}: TextFormatter) {
   return raceTypeTotals.map(total => {
     const raceType = total.key;
     const usualRate = USUAL_PAYOUT_RATES[raceType];
@@ -107,7 +107,7 @@ export function mapRaceTypeRates({raceTypeTotals}: Insights, {t}: Wording) {
 
 export function mapWeekdays(
   {weekdayTotals}: Insights,
-  {t, formatSignedMoney, formatWeekday}: Wording,
+  {t, formatSignedMoney, formatWeekday}: TextFormatter,
 ) {
   return weekdayTotals.map(({weekday, total}) => {
     const hasEntries = total.days > 0;
@@ -123,8 +123,12 @@ export function mapWeekdays(
   });
 }
 
-export function mapYearsToDate({yearsToDate}: Insights, {filter}: Ledger, wording: Wording) {
-  const {t, formatDateRange, formatSignedMoney, formatYearLabel} = wording;
+export function mapYearsToDate(
+  {yearsToDate}: Insights,
+  {filter}: Ledger,
+  formatter: TextFormatter,
+) {
+  const {t, formatDateRange, formatSignedMoney, formatYearLabel} = formatter;
   return yearsToDate.map(({range, total}) => {
     const hasEntries = total.days > 0;
     const figure: Figure = {

@@ -16,7 +16,7 @@ import {
 /** Returns null when no entry matches the filter. */
 export function useInsightsScreen() {
   const {t} = useTranslation();
-  const wording = {...useFormatter(), t};
+  const formatter = {...useFormatter(), t};
   const {ledger, today, months} = useMonthSummaries();
   const insights = useMemo(() => calculateInsights(ledger, months, today), [ledger, months, today]);
   if (!insights) {
@@ -24,15 +24,15 @@ export function useInsightsScreen() {
   }
 
   return {
-    returnRates: mapReturnRates(insights, ledger, wording),
+    returnRates: mapReturnRates(insights, ledger, formatter),
     tiles: [
-      mapHitRate(insights, wording),
-      mapDrawdown(insights, wording),
-      mapRun(insights, 'wins', wording),
-      mapRun(insights, 'losses', wording),
+      mapHitRate(insights, formatter),
+      mapDrawdown(insights, formatter),
+      mapRun(insights, 'wins', formatter),
+      mapRun(insights, 'losses', formatter),
     ],
-    raceTypeRates: mapRaceTypeRates(insights, wording),
-    weekdays: mapWeekdays(insights, wording),
-    years: mapYearsToDate(insights, ledger, wording),
+    raceTypeRates: mapRaceTypeRates(insights, formatter),
+    weekdays: mapWeekdays(insights, formatter),
+    years: mapYearsToDate(insights, ledger, formatter),
   };
 }

@@ -24,9 +24,10 @@ export function measureChart() {
   const marks = [...document.querySelectorAll('[data-testid=chart-marks] :is(div, circle)')]
     .filter(element => element.tagName === 'circle' || isBar(element))
     .map(element => {
-      const box = element.getBoundingClientRect();
-      const edges = element.tagName === 'circle' ? [getCenterY(element)] : [box.bottom, box.top];
-      return {edgeValues: edges.map(getValue), columnOffset: measureColumnOffset(box)};
+      const rectangle = element.getBoundingClientRect();
+      const edges =
+        element.tagName === 'circle' ? [getCenterY(element)] : [rectangle.bottom, rectangle.top];
+      return {edgeValues: edges.map(getValue), columnOffset: measureColumnOffset(rectangle)};
     });
   return {valuePerPixel, marks};
 }

@@ -10,7 +10,7 @@ export function findLayoutFaults() {
     return element === document.body ? [] : [element, ...listAncestors(element.parentElement)];
   }
 
-  function intersectBoxes(first, second) {
+  function intersectRectangles(first, second) {
     return {
       left: Math.max(first.left, second.left),
       right: Math.min(first.right, second.right),
@@ -19,7 +19,8 @@ export function findLayoutFaults() {
     };
   }
 
-  const hasArea = box => box.right - box.left > TOLERANCE && box.bottom - box.top > TOLERANCE;
+  const hasArea = rectangle =>
+    rectangle.right - rectangle.left > TOLERANCE && rectangle.bottom - rectangle.top > TOLERANCE;
 
   function checkWord(node, word, isAmount) {
     const range = document.createRange();
@@ -31,8 +32,8 @@ export function findLayoutFaults() {
     }
 
     for (const {left, right, top, bottom, height} of lines) {
-      // The glyphs fill about the central half of a line's box.
-      let box = {left, right, top: top + height / 4, bottom: bottom - height / 4};
+      // The glyphs fill about the central half of a line's rectangle.
+      let rectangle = {left, right, top: top + height / 4, bottom: bottom - height / 4};
       let mayOverflow = false;
       for (const ancestor of listAncestors(node.parentElement)) {
         const style = getComputedStyle(ancestor);
@@ -44,12 +45,12 @@ export function findLayoutFaults() {
           faults.push(`Horizontal overflow: ${node.data}`);
         }
         if (style.overflow !== 'visible') {
-          box = intersectBoxes(box, bounds);
+          rectangle = intersectRectangles(rectangle, bounds);
         }
       }
       // A toast is opaque and is meant to cover the screen for a moment.
-      if (hasArea(box) && !node.parentElement.closest('[data-testid=toast]')) {
-        visibleLines.push({node, box});
+      if (hasArea(rectangle) && !node.parentElement.closest('[data-testid=toast]')) {
+        visibleLines.push({node, rectangle});
       }
     }
   }
@@ -68,7 +69,10 @@ export function findLayoutFaults() {
 
   for (const [index, first] of visibleLines.entries()) {
     for (const second of visibleLines.slice(index + 1)) {
-      if (first.node !== second.node && hasArea(intersectBoxes(first.box, second.box))) {
+      if (
+        first.node !== second.node &&
+        hasArea(intersectRectangles(first.rectangle, second.rectangle))
+      ) {
         faults.push(`Overlap: ${first.node.data} and ${second.node.data}`);
       }
     }

@@ -1,5 +1,5 @@
 import {formatCellProfit} from '@screens/CalendarScreen/mappers';
-import {groupAmountInput} from '@screens/EntryEditorScreen/mappers';
+import {groupAmountInput, removeStaleSeparators} from '@screens/EntryEditorScreen/mappers';
 import {formatCurrency, formatRate} from '@utils/numberFormat';
 
 test.each([
@@ -40,4 +40,14 @@ test.each([
   ['', ''],
 ])('an amount field that was left with %j shows %j', (text, expected) => {
   expect(groupAmountInput(text)).toBe(expected);
+});
+
+test.each([
+  ['3,000', '3,0000', '30000'],
+  ['3,000', ',000', '000'],
+  ['1,234,567', '1,2934,567', '12934567'],
+  ['1,000', '1,000,000', '1,000,000'],
+  ['1,000', '12,5', '12,5'],
+])('an amount edited from %j to %j is read as %j', (previousText, text, expected) => {
+  expect(removeStaleSeparators(previousText, text)).toBe(expected);
 });

@@ -1,7 +1,7 @@
 import {clampToScale, type ChartScale} from '@ledger/chartScale';
 
 /** The space above the highest grid line and below the lowest, for labels and point markers. */
-export const PLOT_PADDING = 10;
+const PLOT_PADDING = 10;
 
 export interface PlotGeometry {
   readonly scale: ChartScale;

@@ -11,7 +11,7 @@ import {createThemedStyles, useTheme} from '@context/ThemeContext';
 import {useElementSize} from '@hooks/useElementSize';
 import type {EntryFormErrors} from '@ledger/entryForm';
 import {isCurrencyPrefix} from '@utils/numberFormat';
-import {groupAmountInput} from '../mappers';
+import {groupAmountInput, removeStaleSeparators} from '../mappers';
 
 const MAX_FONT_SIZE = 28;
 const MIN_FONT_SIZE = 14;
@@ -40,10 +40,17 @@ export function AmountInput(props: AmountInputProps) {
   const styles = useStyles();
   const {currencyLabel} = useFormatter();
   const {size, onLayout} = useElementSize();
-  const [isFocused, setIsFocused] = useState(false);
-  // Rewriting the text during an edit would move the cursor on Android.
-  const visibleText = isFocused ? text : groupAmountInput(text);
+  // An edit is echoed as typed until blur, because rewriting it would move the cursor on Android.
+  const [edit, setEdit] = useState<{typedText: string; formText: string} | null>(null);
+  const visibleText = edit?.formText === text ? edit.typedText : groupAmountInput(text);
   const hasInlineCurrency = currencyLabel.length === 1 && isCurrencyPrefix(currencyLabel);
+
+  function changeText(typedText: string) {
+    const formText =
+      error === 'notNumber' ? typedText : removeStaleSeparators(visibleText, typedText);
+    setEdit({typedText, formText});
+    onChange(formText);
+  }
 
   return (
     <View style={styles.field}>
@@ -66,12 +73,9 @@ export function AmountInput(props: AmountInputProps) {
           cursorColor={colors.accent}
           selectionColor={colors.onBrandMuted}
           allowFontScaling={false}
-          onChangeText={onChange}
-          onFocus={() => {
-            setIsFocused(true);
-            onFocus();
-          }}
-          onBlur={() => setIsFocused(false)}
+          onChangeText={changeText}
+          onFocus={onFocus}
+          onBlur={() => setEdit(null)}
           onLayout={onLayout}
           style={[styles.input, {fontSize: calculateFontSize(visibleText, size?.width)}]}
         />
