@@ -16,6 +16,7 @@ export default defineConfig({
   ],
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: '75%',
   reporter: 'list',
   timeout: 60_000,
   expect: {timeout: 15_000},
