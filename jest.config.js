@@ -45,4 +45,6 @@ module.exports = {
   ],
   // React Native loads modules lazily, so with an empty cache the first render also runs Babel.
   testTimeout: 120_000,
+  // A worker with a heap of several gigabytes cannot exit within Jest's shutdown timeout.
+  workerIdleMemoryLimit: '700MB',
 };
