@@ -101,3 +101,13 @@ test('a CSV export is saved but does not count as a backup', async () => {
   ]);
   expect(screen.getByText('Not exported yet')).toBeOnTheScreen();
 });
+
+test('the preview shows both figures of a total that disagrees', async () => {
+  const text = '日付,場名,馬／組番,購入金額,払戻／返還金額\n20240601,東京,07,500,0\n,合計,,900,0';
+
+  await importFiles(app.fileGateway, createPickedFile('jra.csv', text));
+
+  expect(
+    screen.getByText('jra.csv: the total of “購入金額” says 900, but its rows add up to 500.'),
+  ).toBeOnTheScreen();
+});

@@ -36,6 +36,11 @@ export function CsvPreviewSheet({filesLabel, plan, notes, onConfirm}: CsvPreview
         {label: t('backup.import'), disabled: plan.addedEntries.length === 0, onPress: onConfirm},
       ]}>
       <AppText color="textMuted">{filesLabel}</AppText>
+      {notes.totalMismatches.map((mismatch, index) => (
+        <AnnouncedText key={index} variant="detailStrong" color="warning">
+          {t('csv.totalMismatch', {...mismatch})}
+        </AnnouncedText>
+      ))}
       {startDate !== undefined && endDate !== undefined && (
         <Card variant="hero" style={styles.amounts}>
           <AppText variant="subheading" color="onBrand">
@@ -58,11 +63,6 @@ export function CsvPreviewSheet({filesLabel, plan, notes, onConfirm}: CsvPreview
           {label: t('csv.entriesToAdd'), count: plan.addedEntries.length},
         ]}
       />
-      {notes.totalMismatches.map((mismatch, index) => (
-        <AnnouncedText key={index} variant="detailStrong" color="warning">
-          {t('csv.totalMismatch', {...mismatch})}
-        </AnnouncedText>
-      ))}
       <SkippedDatesNote skippedDates={plan.skippedDates} />
       {notes.refundedBetCount > 0 && (
         <AppText variant="detail" color="textMuted">
