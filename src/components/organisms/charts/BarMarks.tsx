@@ -5,7 +5,7 @@ import {getProfitColors} from '@utils/profitColors';
 import {getLibraryLayout, getRelativeValue, type PlotGeometry} from './chartGeometry';
 import {MarksViewport} from './MarksViewport';
 
-// The distance from the top of the library's view to its top section.
+// The distance from the top of BarChart's view to its top section.
 const LIBRARY_TOP_PADDING = 10;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_WIDTH = 44;

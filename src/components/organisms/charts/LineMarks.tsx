@@ -4,7 +4,7 @@ import {useTheme} from '@context/ThemeContext';
 import {getLibraryLayout, getRelativeValue, type PlotGeometry} from './chartGeometry';
 import {MarksViewport} from './MarksViewport';
 
-// The distance from the top of the library's view to its top section.
+// The distance from the top of LineChart's view to its top section. BarChart's differs.
 const LIBRARY_TOP_PADDING = 9;
 const AREA_OPACITY = 0.12;
 
