@@ -1,10 +1,12 @@
 import {useWindowDimensions} from 'react-native';
+import {MAX_FONT_SCALE} from '@constants/typography';
 
 const MIN_REGULAR_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 740;
 
 export function useWindowLayout() {
-  const {width, height, fontScale} = useWindowDimensions();
+  const {width, height, fontScale: systemFontScale} = useWindowDimensions();
+  const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE);
   return {
     isLandscape: width > height,
     /** True on a small phone, and on a larger one whose text is enlarged. */

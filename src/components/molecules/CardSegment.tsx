@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
-import {GAP, RADIUS} from '@constants/metrics';
+import {RADIUS} from '@constants/metrics';
 import {createThemedStyles} from '@context/ThemeContext';
 import {Divider} from '../atoms/Divider';
 
@@ -14,7 +14,11 @@ export function CardSegment({isFirst, isLast, children}: PropsWithChildren<CardS
   const styles = useStyles();
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider inset={66} />}
+      {!isFirst && (
+        <View style={styles.divider}>
+          <Divider inset={66} />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -22,9 +26,10 @@ export function CardSegment({isFirst, isLast, children}: PropsWithChildren<CardS
 
 const useStyles = createThemedStyles(colors => ({
   segment: {backgroundColor: colors.surface},
+  // Takes no space, so that the first row has the height of the others.
+  divider: {position: 'absolute', top: 0, left: 0, right: 0},
   first: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
   last: {
-    marginBottom: GAP,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },

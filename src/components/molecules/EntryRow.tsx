@@ -16,8 +16,6 @@ import {AppText} from '../atoms/AppText';
 import {IconTile} from '../atoms/IconTile';
 import {ProfitText} from '../atoms/ProfitText';
 
-const MAX_SINGLE_LINE_LENGTH = 14;
-
 export interface EntryHandlers {
   onEdit: (entry: Entry) => void;
   onDelete: (entry: Entry) => void;
@@ -26,13 +24,6 @@ export interface EntryHandlers {
 interface EntryRowProps extends EntryHandlers {
   entry: Entry;
   venueName: string;
-}
-
-function formatBoughtAndPayout(entry: Entry): string {
-  const bought = formatNumber(entry.bought);
-  const payout = formatNumber(entry.payout);
-  const separator = bought.length + payout.length > MAX_SINGLE_LINE_LENGTH ? '\n' : ' ';
-  return `${bought}${separator}→ ${payout}`;
 }
 
 export const EntryRow = memo(function EntryRow({
@@ -80,7 +71,7 @@ export const EntryRow = memo(function EntryRow({
             {entry.memo.replace(/\s+/g, ' ') || t(`ledger.raceTypes.${entry.raceType}`)}
           </AppText>
           <AmountText variant="caption" color="textMuted" style={styles.amountDetail}>
-            {formatBoughtAndPayout(entry)}
+            {`${formatNumber(entry.bought)} → ${formatNumber(entry.payout)}`}
           </AmountText>
         </View>
       </View>
@@ -99,5 +90,5 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   line: {flexDirection: 'row', gap: 8},
   memo: {fontFamily: MEMO_FONT_FAMILY},
-  amountDetail: {textAlign: 'right'},
+  amountDetail: {flexShrink: 1, textAlign: 'right'},
 });

@@ -1,7 +1,7 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {useCallback, useMemo, type Ref} from 'react';
-import {StyleSheet} from 'react-native';
-import {GUTTER} from '@constants/metrics';
+import {StyleSheet, View} from 'react-native';
+import {GAP, GUTTER} from '@constants/metrics';
 import {useFormatter} from '@context/FormatterContext';
 import type {DaySummary} from '@ledger/summaries';
 import type {DateKey, Entry, Venue} from '@ledger/types';
@@ -11,6 +11,10 @@ import {CardSegment} from '../molecules/CardSegment';
 import {DayHeader} from '../molecules/DayHeader';
 import {EntryRow, type EntryHandlers} from '../molecules/EntryRow';
 
+/**
+ * All items of one type must have one height. FlashList estimates unmeasured items from the latest
+ * heights of their type, so a varying height moves the rows on each layout, such as a rotation.
+ */
 type EntryListItem =
   | {type: 'header'; key: DateKey; profit: number}
   | {
@@ -20,7 +24,8 @@ type EntryListItem =
       venueName: string;
       isFirst: boolean;
       isLast: boolean;
-    };
+    }
+  | {type: 'spacer'; key: DateKey};
 
 export type EntryListRef = FlashListRef<EntryListItem>;
 
@@ -29,7 +34,7 @@ interface EntryListProps
     EntryHandlers,
     Pick<
       FlashListProps<EntryListItem>,
-      'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached' | 'testID'
+      'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached' | 'onScroll' | 'testID'
     > {
   days: readonly DaySummary[];
   venues: readonly Venue[];
@@ -48,6 +53,7 @@ function buildDayItems({total, entries}: DaySummary, venues: readonly Venue[]): 
       isFirst: index === 0,
       isLast: index === entries.length - 1,
     })),
+    {type: 'spacer', key: total.key},
   ];
 }
 
@@ -67,19 +73,25 @@ export function EntryList({
   const items = useMemo(() => days.flatMap(day => buildDayItems(day, venues)), [days, venues]);
 
   const renderItem = useCallback(
-    ({item}: {item: EntryListItem}) =>
-      item.type === 'header' ? (
-        <DayHeader label={formatDateLabel(item.key, dateStyle)} profit={item.profit} />
-      ) : (
-        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-          <EntryRow
-            entry={item.entry}
-            venueName={item.venueName}
-            onEdit={onEdit}
-            onDelete={onDelete}
-          />
-        </CardSegment>
-      ),
+    ({item}: {item: EntryListItem}) => {
+      switch (item.type) {
+        case 'header':
+          return <DayHeader label={formatDateLabel(item.key, dateStyle)} profit={item.profit} />;
+        case 'entry':
+          return (
+            <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
+              <EntryRow
+                entry={item.entry}
+                venueName={item.venueName}
+                onEdit={onEdit}
+                onDelete={onDelete}
+              />
+            </CardSegment>
+          );
+        case 'spacer':
+          return <View style={styles.spacer} />;
+      }
+    },
     [formatDateLabel, dateStyle, onEdit, onDelete],
   );
 
@@ -101,4 +113,5 @@ export function EntryList({
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: GUTTER, paddingBottom: ADD_BUTTON_CLEARANCE},
+  spacer: {height: GAP},
 });

@@ -5,11 +5,15 @@ import {AmountText} from '@components/atoms/AmountText';
 import {AppPressable} from '@components/atoms/AppPressable';
 import {AppText} from '@components/atoms/AppText';
 import {useFormatter} from '@context/FormatterContext';
+import {useWindowLayout} from '@context/useWindowLayout';
 import type {EntryScope} from '@ledger/entryScope';
 import {describeAmounts, joinPhrases} from '@utils/descriptions';
 import {getProfitColors} from '@utils/profitColors';
 import {ROW_PADDING, type ColumnWidths} from '../columnLayout';
 import {FIGURE_COLUMNS, getItemLabels, type TotalsItem} from '../mappers';
+
+// Both layouts have this height, so a rotation that switches between them keeps the position.
+const ROW_HEIGHT = 48;
 
 function ColumnCells({item, columnWidths}: {item: TotalsItem; columnWidths: ColumnWidths}) {
   const {title, subtitle} = getItemLabels(item, useFormatter());
@@ -80,6 +84,7 @@ interface TotalsRowProps {
 export const TotalsRow = memo(function TotalsRow({item, columnWidths, onOpen}: TotalsRowProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
+  const {fontScale} = useWindowLayout();
   const {total, venueName} = item;
   return (
     <AppPressable
@@ -89,7 +94,7 @@ export const TotalsRow = memo(function TotalsRow({item, columnWidths, onOpen}: T
         describeAmounts(total, t, formatter),
       ])}
       onPress={() => onOpen({kind: 'period', key: total.key})}
-      style={styles.row}>
+      style={[styles.row, {minHeight: Math.round(ROW_HEIGHT * Math.max(fontScale, 1))}]}>
       {columnWidths ? (
         <ColumnCells item={item} columnWidths={columnWidths} />
       ) : (
@@ -100,13 +105,7 @@ export const TotalsRow = memo(function TotalsRow({item, columnWidths, onOpen}: T
 });
 
 const styles = StyleSheet.create({
-  // Both layouts have this height, so a rotation that switches between them keeps the position.
-  row: {
-    justifyContent: 'center',
-    minHeight: 48,
-    paddingHorizontal: ROW_PADDING,
-    paddingVertical: 5,
-  },
+  row: {justifyContent: 'center', paddingHorizontal: ROW_PADDING, paddingVertical: 5},
   columns: {flexDirection: 'row', alignItems: 'center'},
   subtitle: {fontWeight: '400'},
   figure: {flexBasis: 0, textAlign: 'right'},

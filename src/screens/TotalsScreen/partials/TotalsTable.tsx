@@ -62,7 +62,10 @@ export function TotalsTable({unit, listKey, items, onEndReached}: TotalsTablePro
   );
   const renderItem = useCallback(
     ({item}: {item: TotalsItem}) => (
-      <TotalsRow item={item} columnWidths={columnWidths} onOpen={openEntries} />
+      <>
+        <TotalsRow item={item} columnWidths={columnWidths} onOpen={openEntries} />
+        <Divider />
+      </>
     ),
     [columnWidths, openEntries],
   );
@@ -79,7 +82,6 @@ export function TotalsTable({unit, listKey, items, onEndReached}: TotalsTablePro
         data={items}
         renderItem={renderItem}
         keyExtractor={item => item.key}
-        ItemSeparatorComponent={Divider}
         maintainVisibleContentPosition={{disabled: true}}
         onEndReached={onEndReached}
       />
