@@ -40,6 +40,10 @@
       body > [style*='safe-area-inset'] {
         padding: var(--safe-area-insets, 0) !important;
       }
+      /* A phone's scroll view does not adjust its offset when content above the viewport changes. */
+      * {
+        overflow-anchor: none;
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,7 @@
+import {useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AddEntryButton} from '@components/molecules/AddEntryButton';
-import {EntryList} from '@components/organisms/EntryList';
+import {EntryList, type EntryListRef} from '@components/organisms/EntryList';
 import {ScreenLayout} from '@components/templates/ScreenLayout';
 import {GAP, GUTTER} from '@constants/metrics';
 import {useWindowLayout} from '@context/useWindowLayout';
@@ -12,6 +13,7 @@ import {EmptyDay} from './partials/EmptyDay';
 import {MonthGrid} from './partials/MonthGrid';
 import {MonthTotalsBar} from './partials/MonthTotalsBar';
 import {useCalendarScreen} from './useCalendarScreen';
+import {useEntriesOffset} from './useEntriesOffset';
 import {useTotalsExpansion} from './useTotalsExpansion';
 
 export function CalendarScreen() {
@@ -19,7 +21,9 @@ export function CalendarScreen() {
   const calendar = useCalendarScreen();
   const {ledger, selectedDate, summary} = calendar;
   const {addEntry, editEntry, deleteEntry} = useEntryCommands();
-  const {isExpanded, listRef, toggleExpansion} = useTotalsExpansion();
+  const listRef = useRef<EntryListRef>(null);
+  const {isExpanded, toggleExpansion} = useTotalsExpansion(listRef);
+  const handleScroll = useEntriesOffset(listRef, isLandscape);
 
   const emptyDay = <EmptyDay date={selectedDate} entriesByMonth={ledger.entriesByMonth} />;
   // Below the grid of a short screen, a new user would not see the first message.
@@ -68,11 +72,13 @@ export function CalendarScreen() {
           </ScrollView>
           <EntryList
             ref={listRef}
+            testID="day-entry-list"
             days={calendar.selectedDays}
             venues={ledger.venues}
             dateStyle="long"
             onEdit={editEntry}
             onDelete={deleteEntry}
+            onScroll={handleScroll}
             ListHeaderComponent={
               <>
                 {calendar.isBackupDue && <BackupReminder />}

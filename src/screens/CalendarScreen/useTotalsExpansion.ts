@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState, type RefObject} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {EntryListRef} from '@components/organisms/EntryList';
 import {ANIMATION_DURATION_MS} from '@constants/metrics';
@@ -16,10 +16,9 @@ function scrollEntriesIntoView(list: EntryListRef, animated: boolean): void {
 }
 
 /** Expanding the total bar also brings the selected day's entries into view. */
-export function useTotalsExpansion() {
+export function useTotalsExpansion(listRef: RefObject<EntryListRef | null>) {
   const [isExpanded, setIsExpanded] = useState(false);
   const isMotionReduced = useReducedMotion();
-  const listRef = useRef<EntryListRef>(null);
 
   useEffect(() => {
     if (!isExpanded) {
@@ -31,7 +30,7 @@ export function useTotalsExpansion() {
       }
     }, SCROLL_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isExpanded, isMotionReduced]);
+  }, [listRef, isExpanded, isMotionReduced]);
 
-  return {isExpanded, listRef, toggleExpansion: () => setIsExpanded(!isExpanded)};
+  return {isExpanded, toggleExpansion: () => setIsExpanded(!isExpanded)};
 }
