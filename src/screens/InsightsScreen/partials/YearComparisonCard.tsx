@@ -5,6 +5,7 @@ import {AppText} from '@components/atoms/AppText';
 import {Divider} from '@components/atoms/Divider';
 import {AmountMetrics} from '@components/molecules/AmountMetrics';
 import {TitledCard} from '@components/molecules/TitledCard';
+import {TOUCH_TARGET} from '@constants/metrics';
 import type {mapYearsToDate} from '../mappers';
 import {FigureButton} from './FigureButton';
 import {FigureValue} from './FigureValue';
@@ -35,7 +36,7 @@ export function YearComparisonCard({years}: {years: ReturnType<typeof mapYearsTo
 }
 
 const styles = StyleSheet.create({
-  year: {gap: 6},
+  year: {gap: 6, justifyContent: 'center', minHeight: TOUCH_TARGET},
   headline: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8},
   labels: {flexShrink: 1},
 });
