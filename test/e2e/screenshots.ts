@@ -3,32 +3,26 @@ import {DEVICES, LOCALES} from './support/devices';
 import {test} from './support/fixtures';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
+const THEME_CHANGE_TIMEOUT_MS = 300;
 
-const variants = DEVICES.flatMap(device =>
-  Object.keys(LOCALES).flatMap(language =>
-    ['light', 'dark'].map(colorScheme => ({device, language, colorScheme})),
-  ),
-);
+for (const {name, viewport, insets, fontScale = '1'} of DEVICES) {
+  for (const [language, locale] of Object.entries(LOCALES)) {
+    test.describe(`${name}-${language}`, () => {
+      test.use({viewport, locale, colorScheme: 'light', deviceScaleFactor: 2});
 
-for (const {device, language, colorScheme} of variants) {
-  const variantName = `${device.name}-${language}-${colorScheme}`;
+      for (const state of APP_STATES) {
+        test(state.name, async ({page}) => {
+          const getPath = theme =>
+            `${OUTPUT_DIRECTORY}/${name}-${language}-${theme}/${state.name}.png`;
 
-  test.describe(variantName, () => {
-    test.use({
-      viewport: device.viewport,
-      locale: LOCALES[language],
-      colorScheme,
-      deviceScaleFactor: 2,
-    });
+          await openState(page, state, language, {insets, fontScale});
+          await page.screenshot({path: getPath('light')});
 
-    for (const state of APP_STATES) {
-      test(state.name, async ({page}) => {
-        await openState(page, state, language, {
-          insets: device.insets,
-          fontScale: device.fontScale ?? '1',
+          await page.emulateMedia({colorScheme: 'dark'});
+          await page.waitForTimeout(THEME_CHANGE_TIMEOUT_MS);
+          await page.screenshot({path: getPath('dark')});
         });
-        await page.screenshot({path: `${OUTPUT_DIRECTORY}/${variantName}/${state.name}.png`});
-      });
-    }
-  });
+      }
+    });
+  }
 }
