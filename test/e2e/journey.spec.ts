@@ -1,6 +1,6 @@
 import {LOCALES} from './support/devices';
 import {expect, test} from './support/fixtures';
-import {createDriver, openPreview} from './support/preview';
+import {createDriver, getEntryRows, importFiles, openPreview} from './support/preview';
 
 const VENUE_NAMES = {en: 'Nakayama', ja: '中山'};
 
@@ -53,6 +53,36 @@ for (const [language, locale] of Object.entries(LOCALES)) {
         /京都.*−¥48,000/,
         /\+¥900/,
       ]);
+    });
+
+    test('a user with ten years of records fixes one and moves to a new phone', async ({page}) => {
+      await openPreview(page, {scenario: 'large'});
+      const driver = createDriver(page, language);
+      const grandTotal = page.getByLabel(new RegExp(`^${driver.t('totals.grandTotal')}`));
+
+      await test.step('find an entry and fix its amounts', async () => {
+        await driver.openTab('entries.title');
+        await driver.pressButton('entries.search');
+        await driver.fillField('entries.search', VENUE_NAMES[language]);
+        await expect(getEntryRows(page).filter({hasNotText: VENUE_NAMES[language]})).toHaveCount(0);
+        await getEntryRows(page).first().click();
+        await driver.fillField('ledger.payout', '123450');
+        await driver.pressButton('common.save');
+      });
+
+      await driver.openTab('totals.title');
+      const expectedTotal = await grandTotal.textContent();
+
+      await test.step('export, then import into an empty app', async () => {
+        await driver.pressButton('settings.title');
+        const backupFile = await driver.exportBackup();
+        await openPreview(page, {scenario: 'empty'});
+        await importFiles(page, backupFile, driver.t('entries.importRecords'));
+        await driver.pressButton('common.done');
+      });
+
+      await driver.openTab('totals.title');
+      await expect(grandTotal).toHaveText(expectedTotal);
     });
   });
 }

@@ -1,18 +1,13 @@
-import {readFileSync} from 'node:fs';
 import {LONG_PRESS} from './states/steps';
 import {expect, test} from './support/fixtures';
-import {createDriver, importFiles, openPreview, scrollList} from './support/preview';
-
-async function exportBackup(page) {
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', {name: 'Export', exact: true}).click();
-  const download = await downloadEvent;
-  return {
-    name: download.suggestedFilename(),
-    mimeType: 'application/json',
-    buffer: readFileSync(await download.path()),
-  };
-}
+import {
+  createDriver,
+  exportBackup,
+  importFiles,
+  measureFirstVisibleRow,
+  openPreview,
+  scrollList,
+} from './support/preview';
 
 test.describe('a scrolled entry list', () => {
   const ROW_POSITION = {x: 120, y: 300};
@@ -28,6 +23,7 @@ test.describe('a scrolled entry list', () => {
   test('check 3: keeps its position after an edit', async ({page}) => {
     const list = await openScrolledList(page);
     const driver = createDriver(page, 'en');
+    const expectedRow = await measureFirstVisibleRow(list);
 
     await list.click({position: ROW_POSITION});
     await driver.fillField('ledger.bought', '3001');
@@ -36,17 +32,20 @@ test.describe('a scrolled entry list', () => {
 
     await expect(list.getByRole('button', {name: /−¥3,001/})).toBeInViewport();
     await expect(list).toHaveJSProperty('scrollTop', 9000);
+    await expect.poll(() => measureFirstVisibleRow(list)).toEqual(expectedRow);
   });
 
   test('keeps its position after a deletion', async ({page}) => {
     const list = await openScrolledList(page);
     const textBeforeDeletion = await list.textContent();
+    const expectedRow = await measureFirstVisibleRow(list);
 
     await list.click({position: ROW_POSITION, ...LONG_PRESS});
     await page.getByRole('button', {name: 'Delete'}).click();
 
     await expect(list).not.toHaveText(textBeforeDeletion);
     await expect(list).toHaveJSProperty('scrollTop', 9000);
+    await expect.poll(() => measureFirstVisibleRow(list)).toEqual(expectedRow);
   });
 });
 

@@ -1,17 +1,12 @@
 import {LOCALES} from './support/devices';
 import {expect, test} from './support/fixtures';
-import {createDriver, openPreview, rotatePage, scrollList} from './support/preview';
-
-/** Returns the name of the first visible row and its distance from the top of `list`. */
-function measureFirstVisibleRow(list) {
-  return list.evaluate(element => {
-    const listTop = element.getBoundingClientRect().top;
-    return [...element.querySelectorAll('button')]
-      .map(row => ({name: row.ariaLabel, top: row.getBoundingClientRect().top - listTop}))
-      .filter(row => row.top >= 0)
-      .sort((left, right) => left.top - right.top)[0];
-  });
-}
+import {
+  createDriver,
+  measureFirstVisibleRow,
+  openPreview,
+  rotatePage,
+  scrollList,
+} from './support/preview';
 
 async function expectRotationToKeepRow(list, offset) {
   await scrollList(list, offset);

@@ -1,4 +1,5 @@
 import {expect, type Page} from '@playwright/test';
+import {readFileSync} from 'node:fs';
 import {createTranslator} from '@i18n/createTranslator';
 
 const ANIMATION_TIMEOUT_MS = 800;
@@ -20,6 +21,17 @@ export async function importFiles(page: Page, files, buttonName = 'Import') {
   await page.getByRole('button', {name: buttonName, exact: true}).click();
   const fileChooser = await fileChooserEvent;
   await fileChooser.setFiles(files);
+}
+
+export async function exportBackup(page: Page, buttonName = 'Export') {
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('button', {name: buttonName, exact: true}).click();
+  const download = await downloadEvent;
+  return {
+    name: download.suggestedFilename(),
+    mimeType: 'application/json',
+    buffer: readFileSync(await download.path()),
+  };
 }
 
 export function getEntryRows(page: Page) {
@@ -45,6 +57,7 @@ export function createDriver(page: Page, language) {
     selectOption: key => getControl('radio', key).click(),
     toggleOption: key => getControl('checkbox', key).click(),
     fillField: (key, text) => getControl('textbox', key).fill(text),
+    exportBackup: () => exportBackup(page, t('backup.export')),
     importFiles: files => importFiles(page, files, t('backup.import')),
   };
 }
@@ -64,4 +77,15 @@ export async function rotatePage(page: Page) {
   const {width, height} = page.viewportSize();
   await page.setViewportSize({width: height, height: width});
   await waitForAnimations(page);
+}
+
+/** Returns the name of the first visible row and its distance from the top of `list`. */
+export function measureFirstVisibleRow(list) {
+  return list.evaluate(element => {
+    const listTop = element.getBoundingClientRect().top;
+    return [...element.querySelectorAll('button')]
+      .map(row => ({name: row.ariaLabel, top: row.getBoundingClientRect().top - listTop}))
+      .filter(row => row.top >= 0)
+      .sort((left, right) => left.top - right.top)[0];
+  });
 }
