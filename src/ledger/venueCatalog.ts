@@ -39,16 +39,21 @@ function normalizeSpelling(text: string): string {
     .replace(/(o)[ou]|(u)u/g, '$1$2');
 }
 
-/** Matches part of the name, or of another spelling of the same real venue. */
-export function matchesVenueQuery(
+/** Returns the index of `query` in each spelling of the venue that contains it. */
+export function findQueryIndexes(
   {raceType, name}: Pick<Venue, 'raceType' | 'name'>,
   query: string,
-): boolean {
+): number[] {
   const normalizedQuery = normalizeSpelling(query);
-  const spellings = findCatalogVenue(raceType, name)?.spellings ?? [];
-  return (
-    normalizeName(name).includes(normalizeName(query)) ||
-    (normalizedQuery !== '' &&
-      spellings.some(spelling => normalizeSpelling(spelling).includes(normalizedQuery)))
-  );
+  const catalogVenue = normalizedQuery === '' ? undefined : findCatalogVenue(raceType, name);
+  const spellings = catalogVenue?.spellings ?? [];
+  return [
+    normalizeName(name).indexOf(normalizeName(query)),
+    ...spellings.map(spelling => normalizeSpelling(spelling).indexOf(normalizedQuery)),
+  ].filter(index => index >= 0);
+}
+
+/** Matches part of the name, or of another spelling of the same real venue. */
+export function matchesVenueQuery(venue: Pick<Venue, 'raceType' | 'name'>, query: string): boolean {
+  return findQueryIndexes(venue, query).length > 0;
 }

@@ -1,5 +1,5 @@
 import type {LanguageCode, Ledger, RaceType} from './types';
-import {findCatalogVenue, VENUE_CATALOG} from './venueCatalog';
+import {findCatalogVenue, findQueryIndexes, matchesVenueQuery, VENUE_CATALOG} from './venueCatalog';
 import {sortVenuesByRecency} from './venueUsage';
 
 export interface VenueOptions {
@@ -24,4 +24,17 @@ export function listVenueOptions(
       venue => venue.raceType === raceType && !usedCatalogVenues.has(venue),
     ).map(venue => venue.names[language]),
   };
+}
+
+/** Returns the `names` that match `query`, first those with a spelling that starts with it. */
+export function searchVenueNames(
+  names: readonly string[],
+  raceType: RaceType,
+  query: string,
+): string[] {
+  const matches = names.filter(name => matchesVenueQuery({raceType, name}, query));
+  const prefixMatches = matches.filter(name =>
+    findQueryIndexes({raceType, name}, query).includes(0),
+  );
+  return [...new Set([...prefixMatches, ...matches])];
 }

@@ -1,6 +1,6 @@
 import {createSearchPredicate} from '@ledger/search';
 import {matchesVenueQuery, VENUE_CATALOG} from '@ledger/venueCatalog';
-import {listVenueOptions} from '@ledger/venueOptions';
+import {listVenueOptions, searchVenueNames} from '@ledger/venueOptions';
 import {buildEntry, KYOTO, TOKYO, VENUES} from '../../support/builders';
 import {buildLedger} from '../../support/stores';
 
@@ -39,6 +39,14 @@ test.each(['東', 'とうき', 'トウキョウ', 'ﾄｳｷｮｳ', 'tok', 'tou
     expect(matchesVenueQuery({raceType: 'horse', name: '東京'}, query)).toBe(true);
   },
 );
+
+test.each(['kyo', 'きょう', '京'])('the venue query %s lists 京都 before later matches', query => {
+  expect(searchVenueNames(['東京', '中山', '中京', '京都'], 'horse', query)).toEqual([
+    '京都',
+    '東京',
+    '中京',
+  ]);
+});
 
 describe('venue options', () => {
   test('list the most recently used venue first', () => {

@@ -13,8 +13,7 @@ import {useShowOverlay} from '@context/OverlayContext';
 import type {EntryForm} from '@ledger/entryForm';
 import {MAX_VENUE_NAME_LENGTH} from '@ledger/limits';
 import type {Ledger, RaceType} from '@ledger/types';
-import {matchesVenueQuery} from '@ledger/venueCatalog';
-import {listVenueOptions, type VenueOptions} from '@ledger/venueOptions';
+import {listVenueOptions, searchVenueNames, type VenueOptions} from '@ledger/venueOptions';
 import {findVenueByName, type VenueNameError} from '@ledger/venues';
 import {FIELD_PADDING, FieldCard} from './FieldCard';
 import {VenueListSheet} from './VenueListSheet';
@@ -28,7 +27,7 @@ function listChipNames(options: VenueOptions, raceType: RaceType, text: string):
   if (text === '' || firstNames.includes(text)) {
     return firstNames;
   }
-  return names.filter(name => matchesVenueQuery({raceType, name}, text)).slice(0, MAX_CHIP_COUNT);
+  return searchVenueNames(names, raceType, text).slice(0, MAX_CHIP_COUNT);
 }
 
 interface VenueFieldProps {
