@@ -32,7 +32,7 @@ export const calendar = defineMessages(
     showDayEntries: 'この日の記録を表示',
     openInEntries: '一覧で見る',
     deleteDay: 'この日の記録をすべて削除',
-    deleteDayTitle_other: '{{count, number}}件の記録を削除しますか？',
+    deleteDayTitle_other: '{{count, number}}件を削除しますか？',
     deleteDayMessage: '{{date}}の記録をすべて削除します。この操作は取り消せません。',
     deleteDayHidden: '絞り込みで非表示の{{hiddenCount, number}}件も含まれます。',
   },

@@ -61,7 +61,7 @@ export const csv = defineMessages(
     fileCount_other: '{{count, number}}個のファイル',
     continue: '次へ',
     datesToAdd: '追加する日',
-    datesToSkip: 'スキップする日',
+    datesToSkip: '除外する日',
     entriesToAdd: '追加する記録',
     refundedBets_other: '全額返還の{{count, number}}件は含めません。',
     rowsWithoutAmount_other: '金額のない{{count, number}}行は含めません。',

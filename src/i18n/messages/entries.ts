@@ -26,8 +26,7 @@ export const entries = defineMessages(
     noSearchMatchesMessage: 'キーワードを減らすか、開催場名の一部でお試しください。',
     importRecords: '記録を読み込む',
     showAll: 'すべての記録を表示',
-    deleteTitle: 'この記録を削除しますか？',
-    deleteMessage:
-      '{{date}}の{{venue}}の記録（{{profit}}）を削除します。この操作は取り消せません。',
+    deleteTitle: '記録を削除しますか？',
+    deleteMessage: '{{date}} {{venue}}\n収支 {{profit}}\nこの操作は取り消せません。',
   },
 );

@@ -43,7 +43,7 @@ export const importing = defineMessages(
     completeTitle: '読み込みが完了しました',
     nothingAddedTitle: '追加された記録はありません',
     datesAdded: '追加した日',
-    datesSkipped: 'スキップした日',
+    datesSkipped: '除外した日',
     entriesAdded: '追加した記録',
     twoDates: '{{first}}と{{second}}',
     manyDates: '{{first}}ほか{{otherCount, number}}日',

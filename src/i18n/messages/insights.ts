@@ -57,7 +57,7 @@ export const insights = defineMessages(
     hits: '払戻あり',
     hitCount_other: '{{count, number}}件中 {{hitCount, number}}件',
     hitRateExplanation: '払戻があった記録の割合で、トリガミも的中に数えます。',
-    drawdown: 'ピークからの最大下落',
+    drawdown: '最大下落幅',
     drawdownExplanation:
       '0から始まる日ごとの累計収支が、それまでの最高値から最も大きく下がった幅です。',
     runs: {wins: '最長連勝', losses: '最長連敗'},

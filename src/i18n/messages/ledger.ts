@@ -55,7 +55,7 @@ export const ledger = defineMessages(
     raceTypes: {horse: '競馬', boat: '競艇', keirin: '競輪', auto: 'オート'},
     units: {entry: '明細', day: '日別', month: '月別', year: '年別'},
     amountErrors: {
-      required: '金額を入力してください',
+      required: '金額が未入力です',
       notNumber: '数字で入力してください',
       decimal: '小数は入力できません',
       negative: 'マイナスは入力できません',
