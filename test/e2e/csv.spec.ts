@@ -11,7 +11,7 @@ for (const [name, expectedTotals] of [
 
     await driver.pressButton('settings.title');
     await driver.importFiles(`test/fixtures/csv/${name}`);
-    await page.getByRole('dialog').getByRole('button', {name: 'Import'}).click();
+    await driver.pressSheetButton('backup.import');
     await driver.pressButton('common.done');
     await driver.pressButton('common.back');
     await driver.openTab('totals.title');

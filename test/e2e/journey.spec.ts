@@ -38,10 +38,7 @@ for (const [language, locale] of Object.entries(LOCALES)) {
       await test.step('import a year of statements', async () => {
         await driver.pressButton('settings.title');
         await driver.importFiles(STATEMENTS);
-        await page
-          .getByRole('dialog')
-          .getByRole('button', {name: driver.t('backup.import')})
-          .click();
+        await driver.pressSheetButton('backup.import');
         await driver.pressButton('common.done');
         await driver.pressButton('common.back');
       });

@@ -61,7 +61,7 @@ test('check 9: an export restores every entry and venue on a fresh install', asy
 
   await expect(page.getByLabel('Entries added 280')).toBeVisible();
   await expect(page.getByLabel('Dates skipped 0')).toBeVisible();
-  await page.getByRole('button', {name: 'Done'}).click();
+  await createDriver(page, 'en').pressButton('common.done');
   expect(JSON.parse((await exportBackup(page)).buffer)).toMatchObject({entries, venues});
 });
 

@@ -1,4 +1,4 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {readFileSync} from 'node:fs';
 import {createTranslator} from '@i18n/createTranslator';
 
@@ -38,6 +38,23 @@ export function getEntryRows(page: Page) {
   return page.getByTestId('entry-list').getByRole('button');
 }
 
+/** Runs in the page. */
+function isInMovingSheet(element) {
+  for (let node = element.closest('[role=dialog]'); node; node = node.parentElement) {
+    if (!new DOMMatrix(getComputedStyle(node).transform).isIdentity) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Playwright takes a sheet that stalls during its animation as stable, and can miss the control. */
+async function pressControl(control: Locator) {
+  await control.waitFor();
+  await expect.poll(() => control.evaluate(isInMovingSheet), {intervals: [50]}).toBe(false);
+  await control.click();
+}
+
 /** Operates the app by translation key, so one sequence of steps serves both languages. */
 export function createDriver(page: Page, language) {
   const {t} = createTranslator(language);
@@ -47,15 +64,17 @@ export function createDriver(page: Page, language) {
     language,
     t,
     openTab: key => getControl('tab', key).click(),
-    pressButton: key => getControl('button', key).first().click(),
+    pressButton: key => pressControl(getControl('button', key).first()),
+    pressSheetButton: key =>
+      pressControl(page.getByRole('dialog').locator(getControl('button', key))),
     /** Presses the first button whose name starts with the text of `key`. */
     pressRow: key =>
       page
         .getByRole('button', {name: new RegExp(`^${t(key)}`)})
         .first()
         .click(),
-    selectOption: key => getControl('radio', key).click(),
-    toggleOption: key => getControl('checkbox', key).click(),
+    selectOption: key => pressControl(getControl('radio', key)),
+    toggleOption: key => pressControl(getControl('checkbox', key)),
     fillField: (key, text) => getControl('textbox', key).fill(text),
     exportBackup: () => exportBackup(page, t('backup.export')),
     importFiles: files => importFiles(page, files, t('backup.import')),
