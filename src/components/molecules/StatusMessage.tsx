@@ -5,7 +5,7 @@ import {IconTile, type Tone} from '../atoms/IconTile';
 import {LinkButton, type LinkButtonProps} from '../atoms/LinkButton';
 
 export interface StatusMessageProps {
-  icon: IconDefinition;
+  icon?: IconDefinition;
   tone?: Tone;
   title: string;
   message?: string;
@@ -16,7 +16,7 @@ export interface StatusMessageProps {
 export function StatusMessage({icon, tone, title, message, link}: StatusMessageProps) {
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size="large" />
+      {icon && <IconTile icon={icon} tone={tone} size="large" />}
       <AppText role="heading" variant="subheading" style={styles.title}>
         {title}
       </AppText>

@@ -17,7 +17,7 @@ import {useEntriesOffset} from './useEntriesOffset';
 import {useTotalsExpansion} from './useTotalsExpansion';
 
 export function CalendarScreen() {
-  const {isLandscape, isShort} = useWindowLayout();
+  const {isLandscape, isTall} = useWindowLayout();
   const calendar = useCalendarScreen();
   const {ledger, selectedDate, summary} = calendar;
   const {addEntry, editEntry, deleteEntry} = useEntryCommands();
@@ -25,9 +25,9 @@ export function CalendarScreen() {
   const {isExpanded, toggleExpansion} = useTotalsExpansion(listRef);
   const handleScroll = useEntriesOffset(listRef, isLandscape);
 
-  const emptyDay = <EmptyDay date={selectedDate} entriesByMonth={ledger.entriesByMonth} />;
-  // Below the grid of a short screen, a new user would not see the first message.
-  const startsWithMessage = isShort && ledger.entriesByMonth.size === 0;
+  const emptyDay = <EmptyDay date={selectedDate} ledger={ledger} />;
+  // Below the grid, the first message would be off the screen or under the add button.
+  const startsWithMessage = !isTall && ledger.entriesByMonth.size === 0;
 
   const monthGrid = (
     <MonthGrid

@@ -27,7 +27,7 @@ export const RECORDING_STATES = [
   {name: 'calendar', scenarios: ['sample', 'extreme', 'empty'], steps: []},
   {
     name: 'calendar-six-weeks',
-    scenarios: ['sample', 'extreme'],
+    scenarios: ['sample', 'extreme', 'empty'],
     time: '2026-08-31T12:00:00+09:00',
     steps: [],
   },

@@ -7,18 +7,24 @@ import {DayHeader} from '@components/molecules/DayHeader';
 import {StatusMessage} from '@components/molecules/StatusMessage';
 import {useFormatter} from '@context/FormatterContext';
 import {useImportFiles} from '@hooks/useImportFiles';
+import {buildMonthGrid, getMonthKey} from '@ledger/dates';
 import {listEntriesOnDate} from '@ledger/entries';
-import type {DateKey, EntriesByMonth} from '@ledger/types';
+import type {DateKey, Ledger} from '@ledger/types';
 
-export function EmptyDay({date, entriesByMonth}: {date: DateKey; entriesByMonth: EntriesByMonth}) {
+// A sixth week takes the icon's space above the add button.
+const MAX_WEEK_COUNT_WITH_ICON = 5;
+
+export function EmptyDay({date, ledger}: {date: DateKey; ledger: Ledger}) {
+  const {entriesByMonth, settings} = ledger;
   const {t} = useTranslation();
   const {formatDateLabel} = useFormatter();
   const importFiles = useImportFiles();
 
   if (entriesByMonth.size === 0) {
+    const weekCount = buildMonthGrid(getMonthKey(date), settings.weekStart).length;
     return (
       <StatusMessage
-        icon={faFlagCheckered}
+        icon={weekCount <= MAX_WEEK_COUNT_WITH_ICON ? faFlagCheckered : undefined}
         title={t('entries.empty')}
         link={{label: t('entries.importRecords'), onPress: importFiles}}
       />
