@@ -24,9 +24,9 @@ export function formatSign(value: number): string {
   return value > 0 ? '+' : MINUS_SIGN;
 }
 
-/** Returns the magnitude of the integer `value` with thousands separators. */
+/** Returns the magnitude of `value`, which has at most one decimal, with thousands separators. */
 export function formatNumber(value: number): string {
-  return String(Math.abs(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+  return String(Math.abs(value)).replace(/\B(?=(\d{3})+\b)/g, ',');
 }
 
 export function formatSignedNumber(value: number): string {
@@ -49,7 +49,7 @@ export function formatCompactNumber(value: number, language: LanguageCode): stri
 export function formatTick(tick: number, step: number, language: LanguageCode): string {
   const magnitude = Math.abs(tick);
   const unit = COMPACT_UNITS[language].find(({size}) => magnitude >= size && step * 10 >= size);
-  return unit ? `${magnitude / unit.size}${unit.suffix}` : formatNumber(magnitude);
+  return unit ? formatNumber(magnitude / unit.size) + unit.suffix : formatNumber(magnitude);
 }
 
 export function formatRate(percentage: number | null): string {

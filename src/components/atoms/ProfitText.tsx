@@ -2,9 +2,10 @@ import type {TextVariant} from '@constants/typography';
 import {useFormatter} from '@context/FormatterContext';
 import {formatSignedNumber} from '@utils/numberFormat';
 import {getProfitColors} from '@utils/profitColors';
+import {estimateFigureWidth} from '@utils/textWidth';
 import {AmountText} from './AmountText';
 
-const MAX_ROW_AMOUNT_LENGTH = 11;
+const MAX_ROW_AMOUNT_WIDTH = estimateFigureWidth('+9,999,999円');
 
 interface ProfitTextProps {
   profit: number;
@@ -20,7 +21,9 @@ export function ProfitText({profit, variant, isOnBrand = false, isInRow = false}
   const text = formatSignedMoney(profit);
   return (
     <AmountText variant={variant} color={isOnBrand ? colors.onBrand : colors.text}>
-      {isInRow && text.length > MAX_ROW_AMOUNT_LENGTH ? formatSignedNumber(profit) : text}
+      {isInRow && estimateFigureWidth(text) > MAX_ROW_AMOUNT_WIDTH
+        ? formatSignedNumber(profit)
+        : text}
     </AmountText>
   );
 }

@@ -1,16 +1,18 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, Ref} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-interface ChipGroupProps {
+export interface ChipGroupProps {
   /** `scroll` keeps the chips on one line. */
   overflow: 'scroll' | 'wrap';
   /** The parent's horizontal padding, which scrolling chips extend under. */
   parentPadding?: number;
+  scrollRef?: Ref<ScrollView>;
 }
 
 export function ChipGroup({
   overflow,
   parentPadding = 0,
+  scrollRef,
   children,
 }: PropsWithChildren<ChipGroupProps>) {
   if (overflow === 'wrap') {
@@ -18,6 +20,7 @@ export function ChipGroup({
   }
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

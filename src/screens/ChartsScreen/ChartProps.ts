@@ -1,4 +1,4 @@
-import type {Size} from '@hooks/useElementSize';
+import type {Size} from '@context/useElementSize';
 import type {ChartMetric, ChartPoint} from '@ledger/chartSeries';
 import type {PeriodUnit} from '@ledger/summaries';
 

@@ -11,7 +11,9 @@ export function ChartsScreen() {
   const chart = useChartsScreen();
 
   return (
-    <ScreenLayout hasTabBar={!isLandscape} background={isLandscape ? 'surface' : 'background'}>
+    <ScreenLayout
+      hasTabBar={!isLandscape}
+      background={isLandscape && chart.selectedPoint ? 'surface' : 'background'}>
       <ChartControls chart={chart} />
       {chart.selectedPoint ? (
         <ChartCard chart={chart} selectedPoint={chart.selectedPoint} />

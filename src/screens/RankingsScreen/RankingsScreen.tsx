@@ -2,8 +2,7 @@ import {faTicket} from '@fortawesome/free-solid-svg-icons/faTicket';
 import {faTrophy} from '@fortawesome/free-solid-svg-icons/faTrophy';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '@components/atoms/Chip';
-import {ChipGroup} from '@components/molecules/ChipGroup';
+import {ChipSelector} from '@components/molecules/ChipSelector';
 import {EmptyCard} from '@components/molecules/EmptyCard';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
@@ -40,16 +39,14 @@ export function RankingsScreen() {
               getLabel={value => t(`rankings.orders.${value}`)}
               onSelect={setOrder}
             />
-            <ChipGroup overflow={isLandscape ? 'wrap' : 'scroll'} parentPadding={GUTTER}>
-              {RANKING_DIMENSIONS.map(value => (
-                <Chip
-                  key={value}
-                  label={t(`rankings.dimensions.${value}`)}
-                  isSelected={value === dimension}
-                  onPress={() => setDimension(value)}
-                />
-              ))}
-            </ChipGroup>
+            <ChipSelector
+              overflow={isLandscape ? 'wrap' : 'scroll'}
+              parentPadding={GUTTER}
+              values={RANKING_DIMENSIONS}
+              selectedValue={dimension}
+              getLabel={value => t(`rankings.dimensions.${value}`)}
+              onSelect={setDimension}
+            />
           </View>
         </View>
         <View style={[styles.fill, isLandscape && styles.listPane]}>

@@ -1,11 +1,10 @@
 import {TEXT_VARIANTS} from '@constants/typography';
+import {estimateFigureWidth} from '@utils/textWidth';
 import {FIGURE_COLUMNS, type FigureColumn, type TotalsItem} from './mappers';
 
 export const ROW_PADDING = 12;
 
-// Widths in em. Figures are tabular, so their width follows from their characters.
-const DIGIT_WIDTH = 0.66;
-const OTHER_CHARACTER_WIDTHS: Readonly<Record<string, number>> = {',': 0.3, '.': 0.3, '%': 1};
+// Widths are in em.
 const COLUMN_GAP = 0.55;
 const PERIOD_WIDTH = 5.9;
 const HEADER_WIDTHS: Record<FigureColumn, number> = {
@@ -18,13 +17,6 @@ const HEADER_WIDTHS: Record<FigureColumn, number> = {
 /** The relative width of each column. */
 export type ColumnWidths = Readonly<Record<FigureColumn | 'period', number>>;
 
-function measureFigure(figure: string): number {
-  return Array.from(figure).reduce(
-    (width, character) => width + (OTHER_CHARACTER_WIDTHS[character] ?? DIGIT_WIDTH),
-    0,
-  );
-}
-
 /** Returns null when the figures of `items` do not fit on one line of `tableWidth`. */
 export function calculateColumnWidths(
   items: readonly TotalsItem[],
@@ -34,7 +26,7 @@ export function calculateColumnWidths(
   const widths = {period: PERIOD_WIDTH, ...HEADER_WIDTHS};
   FIGURE_COLUMNS.forEach(column => {
     items.forEach(item => {
-      widths[column] = Math.max(widths[column], measureFigure(item.figures[column]));
+      widths[column] = Math.max(widths[column], estimateFigureWidth(item.figures[column]));
     });
     widths[column] += COLUMN_GAP;
   });

@@ -1,6 +1,6 @@
 import {formatCellProfit} from '@screens/CalendarScreen/mappers';
 import {groupAmountInput, removeStaleSeparators} from '@screens/EntryEditorScreen/mappers';
-import {formatCurrency, formatRate} from '@utils/numberFormat';
+import {formatCurrency, formatRate, formatTick} from '@utils/numberFormat';
 
 test.each([
   [0, 'en', '0'],
@@ -14,6 +14,15 @@ test.each([
   [120_000_000, 'ja', '+1.2億'],
 ])('a calendar cell shows %i in %s as %s', (profit, language, expected) => {
   expect(formatCellProfit(profit, language)).toBe(expected);
+});
+
+test.each([
+  [1500, 500, 'en', '1.5k'],
+  [2_035_000, 5000, 'en', '2,035k'],
+  [2_035_500, 500, 'en', '2,035.5k'],
+  [20_350_000, 50_000, 'ja', '2,035万'],
+])('the axis tick %i with step %i shows in %s as %s', (tick, step, language, expected) => {
+  expect(formatTick(tick, step, language)).toBe(expected);
 });
 
 test.each([

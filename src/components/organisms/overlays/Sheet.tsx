@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -13,8 +13,8 @@ import {AppPressable} from '../../atoms/AppPressable';
 import {AppText} from '../../atoms/AppText';
 import type {ButtonProps} from '../../atoms/Button';
 import {ButtonRow} from '../../molecules/ButtonRow';
+import {SHEET_PADDING, SheetBody} from './SheetBody';
 
-const SHEET_PADDING = 20;
 const DISMISS_DISTANCE = 70;
 
 interface SheetProps {
@@ -79,13 +79,7 @@ export function Sheet({title, accessory, buttons, children}: PropsWithChildren<S
           )}
         </View>
       </GestureDetector>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.body}
-        contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <SheetBody>{children}</SheetBody>
       {buttons && (
         <View style={styles.footer}>
           <ButtonRow buttons={buttons} />
@@ -117,7 +111,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: 8,
   },
   title: {flexShrink: 1},
-  body: {flexGrow: 0},
-  content: {gap: 16, paddingHorizontal: SHEET_PADDING, paddingVertical: 4},
   footer: {paddingHorizontal: SHEET_PADDING, paddingTop: GAP, paddingBottom: 4},
 }));

@@ -87,7 +87,13 @@ export function MonthTotalsBar({
 }
 
 const styles = StyleSheet.create({
-  titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   title: {flexGrow: 1},
   figures: {gap: 4},
   details: {gap: 10, paddingTop: 10},

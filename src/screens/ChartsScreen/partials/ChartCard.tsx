@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {Card} from '@components/atoms/Card';
 import {GAP, GUTTER} from '@constants/metrics';
+import {useElementSize} from '@context/useElementSize';
 import {useWindowLayout} from '@context/useWindowLayout';
-import {useElementSize} from '@hooks/useElementSize';
 import type {ChartPoint} from '@ledger/chartSeries';
 import type {ChartsScreenState} from '../useChartsScreen';
 import {FittedChart} from './FittedChart';

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '@components/atoms/Chip';
 import {BackButton} from '@components/molecules/BackButton';
-import {ChipGroup} from '@components/molecules/ChipGroup';
+import {ChipSelector} from '@components/molecules/ChipSelector';
 import {ScreenHeader} from '@components/molecules/ScreenHeader';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {GAP, GUTTER} from '@constants/metrics';
@@ -33,16 +32,14 @@ export function ChartControls({chart}: {chart: ChartsScreenState}) {
         />
       </View>
       <View style={isLandscape && styles.inlineMetrics}>
-        <ChipGroup overflow="scroll" parentPadding={isLandscape ? 0 : GUTTER}>
-          {CHART_METRICS.map(metric => (
-            <Chip
-              key={metric}
-              label={t(`ledger.${metric}`)}
-              isSelected={metric === chart.metric}
-              onPress={() => chart.setMetric(metric)}
-            />
-          ))}
-        </ChipGroup>
+        <ChipSelector
+          overflow="scroll"
+          parentPadding={isLandscape ? 0 : GUTTER}
+          values={CHART_METRICS}
+          selectedValue={chart.metric}
+          getLabel={metric => t(`ledger.${metric}`)}
+          onSelect={chart.setMetric}
+        />
       </View>
     </View>
   );

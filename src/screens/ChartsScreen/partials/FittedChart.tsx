@@ -7,6 +7,7 @@ import {LineMarks} from '@components/organisms/charts/LineMarks';
 import {ValueAxis} from '@components/organisms/charts/ValueAxis';
 import {useFormatter} from '@context/FormatterContext';
 import {calculateChartScale} from '@ledger/chartScale';
+import {isDateKey} from '@ledger/dates';
 import type {ChartProps} from '../ChartProps';
 import {
   calculateAxisWidth,
@@ -84,7 +85,11 @@ export function FittedChart({points, metric, size, selectedPoint, onSelect}: Cha
       </View>
       <View style={[styles.labels, points.length === 1 && styles.singleLabel]}>
         {endPoints.map(({key}) => (
-          <AxisLabel key={key}>{formatter.formatPeriodLabel(key)}</AxisLabel>
+          <AxisLabel key={key}>
+            {isDateKey(key)
+              ? formatter.formatDateLabel(key, 'plain', true)
+              : formatter.formatPeriodLabel(key)}
+          </AxisLabel>
         ))}
       </View>
     </View>

@@ -8,7 +8,7 @@ import {AppTextInput} from '@components/atoms/AppTextInput';
 import {AMOUNT_FONT_FAMILY} from '@constants/typography';
 import {useFormatter} from '@context/FormatterContext';
 import {createThemedStyles, useTheme} from '@context/ThemeContext';
-import {useElementSize} from '@hooks/useElementSize';
+import {useElementSize} from '@context/useElementSize';
 import type {EntryFormErrors} from '@ledger/entryForm';
 import {isCurrencyPrefix} from '@utils/numberFormat';
 import {groupAmountInput, removeStaleSeparators} from '../mappers';

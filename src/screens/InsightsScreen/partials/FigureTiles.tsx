@@ -8,12 +8,13 @@ import {FigureButton} from './FigureButton';
 import {FigureValue} from './FigureValue';
 
 // The longest value that fits a half-width tile at the default text size.
-const MAX_VALUE_LENGTHS = {regular: 11, compact: 8};
+const MAX_VALUE_LENGTH = 11;
 
 export function FigureTiles({figures}: {figures: readonly Figure[]}) {
   const {isCompact, fontScale} = useWindowLayout();
-  const maxValueLength = MAX_VALUE_LENGTHS[isCompact ? 'compact' : 'regular'] / fontScale;
-  const hasTwoColumns = figures.every(figure => (figure.value ?? '').length <= maxValueLength);
+  const hasTwoColumns =
+    !isCompact &&
+    figures.every(figure => (figure.value ?? '').length <= MAX_VALUE_LENGTH / fontScale);
 
   return (
     <View style={styles.grid}>
@@ -23,14 +24,18 @@ export function FigureTiles({figures}: {figures: readonly Figure[]}) {
           figure={figure}
           style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}>
           <Card style={styles.card}>
-            <AppText variant="caption" color="textMuted">
-              {figure.title}
-            </AppText>
-            <FigureValue figure={figure} variant="heading" />
-            {figure.dates !== undefined && <AppText variant="caption">{figure.dates}</AppText>}
-            <AppText variant="caption" color="textMuted">
-              {figure.basis}
-            </AppText>
+            <View style={!hasTwoColumns && styles.line}>
+              <AppText variant="caption" color="textMuted">
+                {figure.title}
+              </AppText>
+              <FigureValue figure={figure} variant="heading" />
+            </View>
+            <View style={!hasTwoColumns && styles.line}>
+              {figure.dates !== undefined && <AppText variant="caption">{figure.dates}</AppText>}
+              <AppText variant="caption" color="textMuted">
+                {figure.basis}
+              </AppText>
+            </View>
           </Card>
         </FigureButton>
       ))}
@@ -42,5 +47,12 @@ const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
   halfWidth: {flexGrow: 1, flexBasis: '40%'},
   fullWidth: {width: '100%'},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   card: {flexGrow: 1, gap: 1, padding: 14},
 });

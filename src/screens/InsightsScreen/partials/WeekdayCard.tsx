@@ -5,7 +5,7 @@ import {TitledCard} from '@components/molecules/TitledCard';
 import {AxisLabel} from '@components/organisms/charts/AxisLabel';
 import {BarMarks} from '@components/organisms/charts/BarMarks';
 import {DEFAULT_AXIS_WIDTH, ValueAxis} from '@components/organisms/charts/ValueAxis';
-import {useElementSize} from '@hooks/useElementSize';
+import {useElementSize} from '@context/useElementSize';
 import {calculateChartScale} from '@ledger/chartScale';
 import {MIN_SAMPLE_SIZE, type mapWeekdays} from '../mappers';
 import {FigureButton} from './FigureButton';

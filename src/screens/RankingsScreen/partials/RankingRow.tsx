@@ -64,7 +64,7 @@ export function RankingRow({
       {raceType && <IconTile icon={RACE_TYPE_ICONS[raceType]} tone={raceType} />}
       <View style={styles.fill}>
         <View style={styles.line}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+          <AppText variant="bodyStrong" numberOfLines={raceType ? 1 : 2} style={styles.fill}>
             {title}{' '}
             {!isCompact && (
               <AppText variant="caption" color="textMuted">
