@@ -7,6 +7,7 @@ import {
   measureFirstVisibleRow,
   openPreview,
   scrollList,
+  waitForAnimations,
 } from './support/preview';
 
 test.describe('a scrolled entry list', () => {
@@ -106,6 +107,7 @@ test('expanding the total bar scrolls the entries of the day into view', async (
 
 test('a swipe across the grid changes the month', async ({page}) => {
   await openPreview(page, {scenario: 'sample'});
+  await waitForAnimations(page);
 
   await page.mouse.move(80, 330);
   await page.mouse.down();
@@ -113,6 +115,21 @@ test('a swipe across the grid changes the month', async ({page}) => {
   await page.mouse.up();
 
   await expect(page.getByRole('button', {name: 'November 2026'})).toBeVisible();
+});
+
+test('a pause during a swipe is not a long press', async ({page}) => {
+  await openPreview(page, {scenario: 'sample'});
+  await waitForAnimations(page);
+
+  await page.mouse.move(80, 330);
+  await page.mouse.down();
+  await page.mouse.move(110, 330);
+  await page.waitForTimeout(LONG_PRESS.delay);
+  await page.mouse.move(300, 335, {steps: 5});
+  await page.mouse.up();
+
+  await expect(page.getByText('November 2026')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('the memo bar leaves the cursor after the inserted key', async ({page}) => {

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {GestureDetector} from 'react-native-gesture-handler';
 import {AppText} from '@components/atoms/AppText';
 import {Card} from '@components/atoms/Card';
 import {GAP} from '@constants/metrics';
@@ -10,9 +10,9 @@ import {useWindowLayout} from '@context/useWindowLayout';
 import {buildMonthGrid, listWeekdays} from '@ledger/dates';
 import {listDayTotals, type MonthSummary} from '@ledger/summaries';
 import type {DateKey, WeekStart} from '@ledger/types';
+import {useMonthSwipe} from '../useMonthSwipe';
 import {DayCell, type DayHandlers} from './DayCell';
 
-const SWIPE_DISTANCE = 48;
 const WEEK_HEIGHTS = {regular: 47, short: 43};
 
 // The widest figure of a cell, −99,999, fits when the grid is this many times the font size.
@@ -29,7 +29,7 @@ interface MonthGridProps extends DayHandlers {
 }
 
 export function MonthGrid(props: MonthGridProps) {
-  const {summary, weekStart, today, selectedDate, onSwipe, ...dayHandlers} = props;
+  const {summary, weekStart, today, selectedDate, onSwipe, onLongPress, ...dayHandlers} = props;
   const {formatWeekday} = useFormatter();
   const {isShort} = useWindowLayout();
   const {size, onLayout} = useElementSize();
@@ -40,17 +40,7 @@ export function MonthGrid(props: MonthGridProps) {
     ? Math.min(size.width / GRID_WIDTH_PER_FONT_SIZE, MAX_PROFIT_FONT_SIZE)
     : DEFAULT_PROFIT_FONT_SIZE;
 
-  const swipeGesture = usePanGesture({
-    testID: 'month-swipe',
-    runOnJS: true,
-    activeOffsetX: [-16, 16],
-    failOffsetY: [-16, 16],
-    onDeactivate: ({translationX}) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) {
-        onSwipe(translationX < 0 ? 1 : -1);
-      }
-    },
-  });
+  const {swipeGesture, handleLongPress} = useMonthSwipe(onSwipe, onLongPress);
 
   return (
     <GestureDetector gesture={swipeGesture}>
@@ -75,6 +65,7 @@ export function MonthGrid(props: MonthGridProps) {
                     profitFontSize={profitFontSize}
                     isToday={date === today}
                     isSelected={date === selectedDate}
+                    onLongPress={handleLongPress}
                     {...dayHandlers}
                   />
                 )}
