@@ -1,5 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {buildEntry, TODA} from '../support/builders';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {buildEntry, TODA, TOKYO} from '../support/builders';
 import {fillField, openTab, pressButton, selectOption} from '../support/interactions';
 import {getButton, getField, listRowTitles} from '../support/queries';
 import {renderApp} from '../support/renderApp';
@@ -114,6 +114,20 @@ describe('a suggested venue', () => {
     await pressButton('Save');
 
     expect((await repository.list()).venues).toMatchObject([{raceType: 'horse', name: 'Saga'}]);
+  });
+
+  test('follows the used venues, even when only it starts with the typed text', async () => {
+    await renderApp({entries: [buildEntry()], venues: [TOKYO]});
+    await pressButton('Add entry');
+
+    await fillField('Venue', 'kyo');
+
+    const chips = screen.getAllByRole('radio', {name: /kyo/i});
+    expect(chips.map(chip => within(chip).getByText(/kyo/i).props.children)).toEqual([
+      'Tokyo',
+      'Kyoto',
+      'Chukyo',
+    ]);
   });
 
   test('is found by its kana', async () => {

@@ -22,12 +22,14 @@ const MAX_CHIP_COUNT = 12;
 
 /** Returns the first options, or the options that match `text` when it is not one of those. */
 function listChipNames(options: VenueOptions, raceType: RaceType, text: string): string[] {
-  const names = [...options.usedNames, ...options.suggestedNames];
-  const firstNames = names.slice(0, MAX_CHIP_COUNT);
+  const nameGroups = [options.usedNames, options.suggestedNames];
+  const firstNames = nameGroups.flat().slice(0, MAX_CHIP_COUNT);
   if (text === '' || firstNames.includes(text)) {
     return firstNames;
   }
-  return searchVenueNames(names, raceType, text).slice(0, MAX_CHIP_COUNT);
+  return nameGroups
+    .flatMap(names => searchVenueNames(names, raceType, text))
+    .slice(0, MAX_CHIP_COUNT);
 }
 
 interface VenueFieldProps {
