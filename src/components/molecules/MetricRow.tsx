@@ -7,6 +7,8 @@ import {AmountText} from '../atoms/AmountText';
 import {AppText} from '../atoms/AppText';
 
 const COLUMN_GAP = 8;
+// The percentage of the row's width that each column leaves for the gaps.
+const GAP_PERCENTAGE = 3;
 
 interface MetricRowProps {
   metrics: readonly {label: string; value: string}[];
@@ -17,7 +19,7 @@ interface MetricRowProps {
 export function MetricRow({metrics, isOnBrand = false}: MetricRowProps) {
   const {fontScale} = useWindowLayout();
   const {size, onLayout} = useElementSize();
-  const minColumnPercentage = Math.floor(100 / metrics.length) - 3;
+  const minColumnPercentage = Math.floor(100 / metrics.length) - GAP_PERCENTAGE;
 
   function calculateRequiredWidth(rowWidth: number): number {
     const fontSize = TEXT_VARIANTS.bodyStrong.fontSize * fontScale;

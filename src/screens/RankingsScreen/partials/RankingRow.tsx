@@ -39,6 +39,8 @@ export function RankingRow({
   const formatter = useFormatter();
   const {isCompact} = useWindowLayout();
   const isHighlighted = rank <= HIGHLIGHTED_RANK_COUNT;
+  // A truncated venue name is still recognisable, but a truncated date is not.
+  const maxTitleLineCount = raceType ? 1 : 2;
   const [title, countLabel] = isDateKey(key)
     ? [
         formatter.formatDateLabel(key, 'plain', true),
@@ -64,7 +66,7 @@ export function RankingRow({
       {raceType && <IconTile icon={RACE_TYPE_ICONS[raceType]} tone={raceType} />}
       <View style={styles.fill}>
         <View style={styles.line}>
-          <AppText variant="bodyStrong" numberOfLines={raceType ? 1 : 2} style={styles.fill}>
+          <AppText variant="bodyStrong" numberOfLines={maxTitleLineCount} style={styles.fill}>
             {title}{' '}
             {!isCompact && (
               <AppText variant="caption" color="textMuted">

@@ -60,6 +60,7 @@ export function TotalsTable({unit, listKey, items, onEndReached}: TotalsTablePro
     () => calculateColumnWidths(items, tableWidth, fontScale),
     [items, tableWidth, fontScale],
   );
+  // ItemSeparatorComponent would make the last row shorter and skew FlashList's height estimate.
   const renderItem = useCallback(
     ({item}: {item: TotalsItem}) => (
       <>
